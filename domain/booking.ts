@@ -1,0 +1,119 @@
+import type { Dog } from './dog';
+import type { Coordinates } from './geo';
+import type { Cents } from './money';
+import type { Party, PartyIds, PublicIdentity } from './party';
+import type { Address, Area } from './place';
+import type { Price } from './price';
+import type { Rating } from './review';
+import type { Schedule } from './schedule';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from './time';
+
+export const BOOKING_STATUSES = [
+  'requested',
+  'accepted',
+  'paid',
+  'active',
+  'completed',
+  'cancelled',
+  'declined',
+  'expired',
+] as const;
+export type BookingStatus = (typeof BOOKING_STATUSES)[number];
+
+export const OPEN_STATUSES: readonly BookingStatus[] = ['requested', 'accepted', 'paid', 'active'];
+export const CLOSED_STATUSES = BOOKING_STATUSES.filter((status) => !OPEN_STATUSES.includes(status));
+
+/** After completion the dog may still be there, so address, care card and chat stay open. */
+export const POST_SERVICE_ACCESS_MS = 48 * HOUR_MS;
+/** How long after completion a review or a problem report is accepted. */
+export const FEEDBACK_WINDOW_MS = 14 * DAY_MS;
+export const NO_SHOW_DELAY_MS = 30 * MINUTE_MS;
+
+export type Actor = Party | 'operator' | 'system';
+
+/** An entry of the timeline: the booking entered `status`. */
+export interface BookingEvent {
+  status: BookingStatus;
+  actor: Actor;
+  occurredAt: Instant;
+  reason: string | null;
+}
+
+export type BookedDog = Pick<Dog, 'id' | 'name' | 'size' | 'photoUrl'>;
+
+/** The approximate location of the care: the caregiver's home, or the owner's for a walk. */
+export interface CareArea extends Area {
+  pin: Coordinates;
+}
+
+export interface Quote extends Schedule, Price {
+  caregiverId: string;
+  caregiver: PublicIdentity;
+  dogs: BookedDog[];
+  area: CareArea;
+}
+
+/** A quote frozen at the time of the request, with its state. Holds no exact address or phone. */
+export interface Booking extends Quote, PartyIds {
+  id: string;
+  /** The short form of `id` that people read out to support. */
+  reference: string;
+  participantIds: string[];
+  owner: PublicIdentity;
+  ownerRating: Rating;
+  dogIds: string[];
+  status: BookingStatus;
+  events: BookingEvent[];
+  /** When the sweep must next look at this booking. Null if it never has to. */
+  dueAt: Instant | null;
+  paymentId: string | null;
+  /** The sum of refunds granted, whether settled or still owed. */
+  refundedCents: Cents;
+  cancelledBy: Actor | null;
+  reviewedBy: Party[];
+  createdAt: Instant;
+}
+
+export type CareCardDog = Omit<Dog, 'ownerId' | 'archived'>;
+
+/** The private side of a booking, stored under the booking's id. Deleted when access ends. */
+export interface CareCard {
+  bookingId: string;
+  participantIds: string[];
+  dogIds: string[];
+  /** Kept current. `vet` and `emergencyContact` are empty until payment. */
+  dogs: CareCardDog[];
+  /** Null until payment. */
+  address: Address | null;
+  /** Null while the booking is open. */
+  accessEndsAt: Instant | null;
+}
+
+export function buildBookingReference(bookingId: string): string {
+  return `AP-${bookingId.slice(0, 8).toUpperCase()}`;
+}
+
+/** Returns when the booking entered `status`, or null if it never did. */
+export function findEventTime(
+  booking: Pick<Booking, 'events'>,
+  status: BookingStatus,
+): Instant | null {
+  return booking.events.find((event) => event.status === status)?.occurredAt ?? null;
+}
+
+export function isNoShow(booking: Booking, now: Instant): boolean {
+  return booking.status === 'paid' && now >= booking.startAt + NO_SHOW_DELAY_MS;
+}
+
+export function isInFeedbackWindow(booking: Booking, now: Instant): boolean {
+  const completedAt = findEventTime(booking, 'completed');
+  return completedAt !== null && now <= completedAt + FEEDBACK_WINDOW_MS;
+}
+
+export function canReviewBooking(booking: Booking, party: Party, now: Instant): boolean {
+  return isInFeedbackWindow(booking, now) && !booking.reviewedBy.includes(party);
+}
+
+export function canReportProblem(booking: Booking, now: Instant): boolean {
+  return ['paid', 'active'].includes(booking.status) || isInFeedbackWindow(booking, now);
+}

@@ -1,0 +1,7 @@
+import type { Block } from './block';
+import type { Thread } from './thread';
+
+export interface ChatCollections {
+  threads: Thread;
+  blocks: Block;
+}

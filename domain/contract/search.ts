@@ -1,0 +1,3 @@
+import type { ActionDefinitions } from './action';
+
+export const searchActions = {} as const satisfies ActionDefinitions;

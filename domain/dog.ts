@@ -1,0 +1,25 @@
+import type { Day } from './time';
+
+export const DOG_SIZES = ['small', 'medium', 'large'] as const;
+export type DogSize = (typeof DOG_SIZES)[number];
+
+/** Written by its owner, under `firestore.rules`. An empty string is an unanswered text field. */
+export interface Dog {
+  id: string;
+  ownerId: string;
+  name: string;
+  breed: string;
+  birthDate: Day | null;
+  size: DogSize;
+  weightKg: number | null;
+  photoUrl: string | null;
+  medication: string;
+  diet: string;
+  routine: string;
+  vaccines: string;
+  temperament: string;
+  vet: string;
+  emergencyContact: string;
+  /** A removed dog is archived, so that its bookings keep it. */
+  archived: boolean;
+}

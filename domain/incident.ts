@@ -1,0 +1,24 @@
+import type { PartyIds } from './party';
+import type { Instant } from './time';
+
+/** What an owner can report from a booking. */
+export const PROBLEM_KINDS = ['cage', 'careElsewhere', 'noShow', 'other'] as const;
+export type ProblemKind = (typeof PROBLEM_KINDS)[number];
+
+export type IncidentKind = ProblemKind | 'notStarted' | 'earlyEnd' | 'refundOwed' | 'chatReport';
+
+/** An entry in the operator's list of what needs attention. */
+export interface Incident extends PartyIds {
+  id: string;
+  kind: IncidentKind;
+  status: 'open' | 'closed';
+  participantIds: string[];
+  /** Null for a chat report. */
+  bookingId: string | null;
+  /** Null if the server opened the incident. */
+  reporterId: string | null;
+  description: string;
+  resolution: string | null;
+  createdAt: Instant;
+  closedAt: Instant | null;
+}
