@@ -1,0 +1,3 @@
+import type { Sweep } from '../core/handlers';
+
+export const trackingSweeps: Record<string, Sweep> = {};
