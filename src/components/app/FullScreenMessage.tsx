@@ -1,0 +1,7 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+/** Centers a state that replaces the whole app, where no navigator exists. */
+export function FullScreenMessage({ children }: PropsWithChildren) {
+  return <View className="flex-1 justify-center bg-page p-5">{children}</View>;
+}

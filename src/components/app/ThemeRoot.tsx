@@ -1,0 +1,17 @@
+import type { PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { useAppSelector } from '../../store/hooks';
+import { ColorSchemeContext, ThemeScope } from '../../theme/theme';
+
+/** Follows the system's color scheme unless the user has saved an override. */
+export function ThemeRoot({ children }: PropsWithChildren) {
+  const preference = useAppSelector((state) => state.settings.theme);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  return (
+    <ColorSchemeContext value={preference === 'system' ? systemScheme : preference}>
+      <ThemeScope>{children}</ThemeScope>
+    </ColorSchemeContext>
+  );
+}

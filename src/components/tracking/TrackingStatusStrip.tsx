@@ -1,0 +1,3 @@
+export function TrackingStatusStrip() {
+  return null;
+}

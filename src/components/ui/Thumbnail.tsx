@@ -1,0 +1,28 @@
+import { MediaImage } from './MediaImage';
+
+interface ThumbnailProps {
+  url: string | null;
+  size?: number;
+}
+
+export function UserThumbnail({ url, size = 48 }: ThumbnailProps) {
+  return (
+    <MediaImage
+      url={url}
+      placeholderIcon="person"
+      className="rounded-full"
+      style={{ width: size, height: size }}
+    />
+  );
+}
+
+export function DogThumbnail({ url, size = 48 }: ThumbnailProps) {
+  return (
+    <MediaImage
+      url={url}
+      placeholderIcon="paw"
+      className="rounded-xl"
+      style={{ width: size, height: size }}
+    />
+  );
+}

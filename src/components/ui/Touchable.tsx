@@ -1,0 +1,6 @@
+import { Pressable, type PressableProps } from 'react-native';
+
+/** The base of every control: it has a role, and shows that it was pressed. */
+export function Touchable({ role = 'button', className = '', ...props }: PressableProps) {
+  return <Pressable role={role} className={`active:opacity-70 ${className}`} {...props} />;
+}

@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+
+import { SECOND_MS, type Instant } from '../../domain/time';
+import { subscribeToForeground } from '../services/connectivity';
+import { getServerTime, subscribeToServerClock } from '../services/serverClock';
+
+/** Returns the server's time, and renders again every `intervalMs`. */
+export function useServerTime(intervalMs = 15 * SECOND_MS): Instant {
+  const [now, setNow] = useState(getServerTime);
+
+  useEffect(() => {
+    const updateTime = () => setNow(getServerTime());
+    const timer = setInterval(updateTime, intervalMs);
+    const unsubscribeFromClock = subscribeToServerClock(updateTime);
+    const unsubscribeFromForeground = subscribeToForeground(updateTime);
+    return () => {
+      clearInterval(timer);
+      unsubscribeFromClock();
+      unsubscribeFromForeground();
+    };
+  }, [intervalMs]);
+
+  return now;
+}

@@ -1,0 +1,62 @@
+import {
+  createPathConfigForStaticNavigation,
+  createStaticNavigation,
+  getStateFromPath,
+  type StaticParamList,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+
+import { useIsOperator } from '../hooks/useCurrentUser';
+import { clearLaunchPath } from './launchPath';
+import { MainTabs } from './MainTabs';
+import { accountRoutes } from './routes/account';
+import { adminRoutes } from './routes/admin';
+import { bookingRoutes } from './routes/booking';
+import { caregiverRoutes } from './routes/caregiver';
+import { chatRoutes } from './routes/chat';
+import { searchRoutes } from './routes/search';
+import { trackingRoutes } from './routes/tracking';
+import { SessionServices } from './SessionServices';
+import { useContainerProps } from './useContainerProps';
+
+const MainStack = createNativeStackNavigator({
+  // Also puts the tabs under a screen that a link opens, so that Back always has somewhere to go.
+  initialRouteName: 'Tabs',
+  screenOptions: { headerShown: false },
+  layout: ({ children }) => <SessionServices>{children}</SessionServices>,
+  screens: {
+    Tabs: MainTabs,
+    ...accountRoutes,
+    ...caregiverRoutes,
+    ...searchRoutes,
+    ...bookingRoutes,
+    ...chatRoutes,
+    ...trackingRoutes,
+  },
+  groups: { Operator: { if: useIsOperator, screens: adminRoutes } },
+});
+
+type MainStackParams = StaticParamList<typeof MainStack>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends MainStackParams {}
+  }
+}
+
+const Navigation = createStaticNavigation(MainStack);
+
+function buildInitialState(path: string | null) {
+  if (!path) return undefined;
+  const screens = createPathConfigForStaticNavigation(MainStack) ?? {};
+  return getStateFromPath<Record<string, undefined>>(path, { initialRouteName: 'Tabs', screens });
+}
+
+export function MainNavigation({ launchPath }: { launchPath: string | null }) {
+  const [initialState] = useState(() => buildInitialState(launchPath));
+  return (
+    <Navigation {...useContainerProps()} initialState={initialState} onReady={clearLaunchPath} />
+  );
+}

@@ -1,0 +1,16 @@
+import { createStaticNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { ProfileSetupScreen } from '../screens/profile-setup/containers/ProfileSetupScreen';
+import { useContainerProps } from './useContainerProps';
+
+const Navigation = createStaticNavigation(
+  createNativeStackNavigator({
+    screenOptions: { headerShown: false },
+    screens: { ProfileSetup: { screen: ProfileSetupScreen, linking: 'crear-perfil' } },
+  }),
+);
+
+export function ProfileSetupNavigation() {
+  return <Navigation {...useContainerProps()} />;
+}

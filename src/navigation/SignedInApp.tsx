@@ -1,0 +1,29 @@
+import { FullScreenMessage } from '../components/app/FullScreenMessage';
+import { LaunchView } from '../components/app/LaunchView';
+import { SignOutButton } from '../components/account/SignOutButton';
+import { ErrorState } from '../components/ui/EmptyState';
+import { CurrentUserContext, useUserId } from '../hooks/useCurrentUser';
+import { useListener } from '../hooks/useListener';
+import { createDocumentSource } from '../services/listeners';
+import { MainNavigation } from './MainNavigation';
+import { ProfileSetupNavigation } from './ProfileSetupNavigation';
+
+export function SignedInApp({ launchPath }: { launchPath: string | null }) {
+  const { data: user, error, retry } = useListener(createDocumentSource('users', useUserId()));
+
+  if (user) {
+    return (
+      <CurrentUserContext value={user}>
+        <MainNavigation launchPath={launchPath} />
+      </CurrentUserContext>
+    );
+  }
+  if (user === null) return <ProfileSetupNavigation />;
+  if (!error) return <LaunchView />;
+  return (
+    <FullScreenMessage>
+      <ErrorState error={error} onRetry={retry} />
+      <SignOutButton />
+    </FullScreenMessage>
+  );
+}

@@ -1,0 +1,3 @@
+export interface CrashReporter {
+  record(error: unknown): void;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../../components/ui/Page';
+
+export function InboxScreen() {
+  return <Page title="Mensajes" />;
+}

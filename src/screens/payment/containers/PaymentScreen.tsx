@@ -1,0 +1,7 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import { Page } from '../../../components/ui/Page';
+
+export function PaymentScreen(_props: StaticScreenProps<{ bookingId: string }>) {
+  return <Page title="Pago" />;
+}

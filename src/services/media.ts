@@ -1,0 +1,33 @@
+import { AppError } from '../../domain/errors';
+import { LIMITS } from '../../domain/limits';
+import { buildMediaPath, parseMediaUrl, type MediaLocation } from '../../domain/media';
+import type { MediaFile, MediaStore } from '../ports/mediaStore';
+import { getConfiguration } from './configuration';
+import { assertOnline } from './connectivity';
+
+export function requireMediaStore(): MediaStore {
+  const { mediaStore } = getConfiguration();
+  if (!mediaStore) throw new AppError('mediaUnavailable');
+  return mediaStore;
+}
+
+/** Returns the media URL. Repeating an upload with the same `location` is safe. */
+export async function uploadMedia(file: MediaFile, location: MediaLocation): Promise<string> {
+  const mediaStore = requireMediaStore();
+  if (file.sizeBytes > LIMITS.uploadBytes) throw new AppError('uploadTooLarge');
+  assertOnline();
+
+  try {
+    return await mediaStore.upload(file, buildMediaPath(location));
+  } catch (error) {
+    throw error instanceof AppError ? error : new AppError('unreachable');
+  }
+}
+
+/** Returns null for a URL outside the media prefix, so that no message can point a phone elsewhere. */
+export function resolveMediaUrl(url: string): { uri: string; isPrivate: boolean } | null {
+  const { mediaStore } = getConfiguration();
+  const location = mediaStore && parseMediaUrl(url, mediaStore.urlPrefix);
+  if (!location) return null;
+  return { uri: mediaStore.getDownloadUri(url), isPrivate: location.directory === 'private' };
+}
