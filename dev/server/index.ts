@@ -1,0 +1,3 @@
+import { devFunctions } from './devFunctions';
+
+module.exports = devFunctions;
