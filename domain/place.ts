@@ -35,3 +35,9 @@ export interface PointLocation extends Area {
   /** The boroughs at or right beside the point, `borough` first. A saved address must name one. */
   allowedBoroughs: BoroughId[];
 }
+
+/** The point that an owner searches around. */
+export interface SearchLocation extends Coordinates {
+  label: string;
+  borough: BoroughId;
+}
