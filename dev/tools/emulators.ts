@@ -77,7 +77,7 @@ export async function startEmulators(stack: Stack, options: EmulatorOptions): Pr
 
   // Detached, so that Ctrl-C reaches the CLI only once: a second signal would abort its export.
   const subprocess = execa('firebase', args, {
-    env: OFFLINE_ENV,
+    env: { ...process.env, ...OFFLINE_ENV },
     detached: true,
     stdin: 'ignore',
     all: true,

@@ -6,7 +6,7 @@ import { exitWithError } from './preflight';
 
 // Expo reads a word after a boolean flag as its value, so the project directory follows a string flag.
 execa('expo', ['export', '--no-minify', '--platform', 'web', '--output-dir', 'dist', 'dev'], {
-  env: OFFLINE_ENV,
+  env: { ...process.env, ...OFFLINE_ENV },
   preferLocal: true,
   stdout: 'ignore',
   stderr: 'inherit',

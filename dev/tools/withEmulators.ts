@@ -25,7 +25,7 @@ async function main(): Promise<void> {
   try {
     await emulators.ready;
     const subprocess = execa(command, args, {
-      env: getEmulatorEnv(stack),
+      env: { ...process.env, ...getEmulatorEnv(stack) },
       preferLocal: true,
       stdio: 'inherit',
       reject: false,
