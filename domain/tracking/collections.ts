@@ -1,15 +1,9 @@
-import type { Instant } from '../time';
-
-/** The fields that `firestore.rules` reads on every tracking document. */
-export interface ServiceRecord {
-  bookingId: string;
-  participantIds: string[];
-}
-
-export interface Trail extends ServiceRecord {
-  accessEndsAt: Instant | null;
-}
+import type { ServiceNote, ServicePhoto } from './feed';
+import type { PointChunk, Trail } from './trail';
 
 export interface TrackingCollections {
   trails: Trail;
+  locationPoints: PointChunk;
+  photos: ServicePhoto;
+  serviceNotes: ServiceNote;
 }

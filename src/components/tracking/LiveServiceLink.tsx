@@ -1,0 +1,5 @@
+import type { Booking } from '../../../domain/booking';
+
+export function LiveServiceLink(_props: { booking: Booking }) {
+  return null;
+}
