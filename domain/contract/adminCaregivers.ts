@@ -1,7 +1,13 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema, reasonSchema } from '../fields';
+import type { CaregiverProfile } from '../caregiver';
+import { idSchema, instantSchema, nameSchema, reasonSchema } from '../fields';
 import type { ActionDefinitions } from './action';
+
+export interface CaregiverMatch {
+  fullName: string;
+  profile: CaregiverProfile;
+}
 
 /** `submittedAt` names the submission that the operator saw. A newer one refuses the decision. */
 const decisionSchema = z.object({ caregiverId: idSchema, submittedAt: instantSchema });
@@ -16,4 +22,10 @@ export const adminCaregiverActions = {
   },
   'admin.suspendCaregiver': { access: 'operator', input: suspensionSchema, output: z.void() },
   'admin.reinstateCaregiver': { access: 'operator', input: suspensionSchema, output: z.void() },
+  /** `query` is the start of a full name, or a whole phone number. */
+  'admin.findCaregivers': {
+    access: 'operator',
+    input: z.object({ query: nameSchema }),
+    output: z.custom<{ matches: CaregiverMatch[]; hasMore: boolean }>(),
+  },
 } as const satisfies ActionDefinitions;

@@ -22,18 +22,38 @@ import type { Review } from '../review';
 import type { Day } from '../time';
 import { cursorSchema, type ActionDefinitions, type Page } from './action';
 
-export type CaregiverErrorCode = 'caregiverUnavailable' | 'nameLocked' | 'addressLocked';
+export type CaregiverErrorCode =
+  | 'caregiverUnavailable'
+  | 'nameLocked'
+  | 'addressLocked'
+  | 'identityLocked'
+  | 'identityPhotosMissing'
+  | 'submissionChanged'
+  | 'submissionDecided'
+  | 'selfDecision'
+  | 'dayOutOfRange'
+  | 'dayBooked';
 
 /** What an owner sees of an active caregiver. */
 export interface PublicCaregiver {
   profile: CaregiverProfile;
   /** Only the services that can be booked have rates. */
   rates: RateTable;
-  /** Days that are marked available and are not full. */
+  /** Days that are marked available and have room for at least part of the day. */
   openStayDays: Day[];
+  /** Those of `openStayDays` that are full for part of the day, such as a turnover day. */
+  partlyFullDays: Day[];
   /** Days that are marked unavailable, which rules out walks too. */
   closedDays: Day[];
 }
+
+function removeDuplicates<Item>(items: Item[]): Item[] {
+  return [...new Set(items)];
+}
+
+export const bioSchema = z.object({ bio: noteSchema.min(1) });
+
+export const identitySchema = z.object({ idPhotoUrl: mediaUrlSchema, selfieUrl: mediaUrlSchema });
 
 export const rateCentsSchema = z
   .int()
@@ -47,14 +67,20 @@ const sizeRatesSchema = z
   .object({ small: rateCentsSchema, medium: rateCentsSchema, large: rateCentsSchema })
   .nullable();
 
-export const servicesSchema = z.object({
-  rates: z.object({ boarding: sizeRatesSchema, daycare: sizeRatesSchema, walk: sizeRatesSchema }),
-  dogsAtHome: z.int().min(0).max(LIMITS.dogsAtHome),
-  maxDogs: z.int().min(1).max(LIMITS.dogsPerBooking),
-  homeCapacity: z.int().min(1).max(LIMITS.homeCapacity),
-  givesMedication: z.boolean(),
-  walkAreas: z.array(boroughSchema).max(BOROUGH_IDS.length),
-});
+export const servicesSchema = z
+  .object({
+    rates: z.object({ boarding: sizeRatesSchema, daycare: sizeRatesSchema, walk: sizeRatesSchema }),
+    dogsAtHome: z.int().min(0).max(LIMITS.dogsAtHome),
+    maxDogs: z.int().min(1).max(LIMITS.dogsPerBooking),
+    homeCapacity: z.int().min(1).max(LIMITS.homeCapacity),
+    givesMedication: z.boolean(),
+    walkAreas: z.array(boroughSchema).max(BOROUGH_IDS.length).overwrite(removeDuplicates),
+  })
+  .superRefine(({ rates, walkAreas }, context) => {
+    if (rates.walk && walkAreas.length === 0) {
+      context.addIssue({ code: 'too_small', origin: 'array', minimum: 1, path: ['walkAreas'] });
+    }
+  });
 
 export const homeSchema = z.object({
   facts: z.object({
@@ -65,20 +91,16 @@ export const homeSchema = z.object({
     sleepingArea: z.enum(SLEEPING_AREAS),
     maxHoursAlone: z.int().min(0).max(12),
   }),
-  photoUrls: z.array(mediaUrlSchema).min(LIMITS.minHomePhotos).max(LIMITS.maxHomePhotos),
+  photoUrls: z
+    .array(mediaUrlSchema)
+    .overwrite(removeDuplicates)
+    .min(LIMITS.minHomePhotos)
+    .max(LIMITS.maxHomePhotos),
 });
 
 export const caregiverActions = {
-  'caregivers.saveBio': {
-    access: 'caregiver',
-    input: z.object({ bio: noteSchema.min(1) }),
-    output: z.void(),
-  },
-  'caregivers.saveIdentity': {
-    access: 'caregiver',
-    input: z.object({ idPhotoUrl: mediaUrlSchema, selfieUrl: mediaUrlSchema }),
-    output: z.void(),
-  },
+  'caregivers.saveBio': { access: 'caregiver', input: bioSchema, output: z.void() },
+  'caregivers.saveIdentity': { access: 'caregiver', input: identitySchema, output: z.void() },
   'caregivers.saveHome': { access: 'caregiver', input: homeSchema, output: z.void() },
   'caregivers.signPledge': { access: 'caregiver', input: z.object({}), output: z.void() },
   'caregivers.submitVerification': { access: 'caregiver', input: z.object({}), output: z.void() },

@@ -1,9 +1,10 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { Availability, Caregiver, CaregiverProfile, Rates } from '../../../domain/caregiver';
+import { AppError } from '../../../domain/errors';
 import type { ServerContext } from '../core/context';
-import { getDocumentRef } from '../core/firestore';
-import { writeSearchCard } from '../search/indexWriter';
+import { getDocumentRef, runTransaction } from '../core/firestore';
+import { removeSearchCard, writeSearchCard } from '../search/indexWriter';
 
 function getCaregiverRefs(db: Firestore, caregiverId: string) {
   return {
@@ -47,4 +48,28 @@ export function writeCaregiver(
   if (changes.rates) transaction.set(refs.rates, changes.rates);
   if (changes.availability) transaction.set(refs.availability, changes.availability);
   writeSearchCard(context, transaction, { ...caregiver, ...changes });
+}
+
+/** Applies `buildChanges` to the caregiver's current documents, in a transaction of its own. */
+export function updateCaregiver(
+  context: ServerContext,
+  caregiverId: string,
+  buildChanges: (caregiver: Caregiver) => Partial<Caregiver>,
+): Promise<void> {
+  return runTransaction(context.db, async (transaction) => {
+    const caregiver = await readCaregiver(context.db, caregiverId, transaction);
+    if (!caregiver) throw new AppError('notFound');
+    writeCaregiver(context, transaction, caregiver, buildChanges(caregiver));
+  });
+}
+
+export function deleteCaregiver(
+  context: ServerContext,
+  transaction: Transaction,
+  caregiverId: string,
+): void {
+  for (const ref of Object.values(getCaregiverRefs(context.db, caregiverId))) {
+    transaction.delete(ref);
+  }
+  removeSearchCard(context, transaction, caregiverId);
 }

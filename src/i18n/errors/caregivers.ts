@@ -5,4 +5,11 @@ export const caregiverErrors: ErrorMessages<CaregiverErrorCode> = {
   caregiverUnavailable: 'Este perfil no está disponible por ahora.',
   nameLocked: 'Tu nombre ya fue verificado y no se puede cambiar.',
   addressLocked: 'No puedes cambiar tu dirección mientras tengas reservas abiertas en tu casa.',
+  identityLocked: 'Tu identidad ya fue verificada. Para cambiarla, escribe a soporte.',
+  identityPhotosMissing: 'Agrega tu identificación y tu selfie antes de enviar.',
+  submissionChanged: 'La solicitud cambió mientras la revisabas. Revísala de nuevo.',
+  submissionDecided: 'Alguien más ya resolvió esta solicitud.',
+  selfDecision: 'Otra persona del equipo debe decidir sobre tu propio perfil.',
+  dayOutOfRange: 'Solo puedes marcar fechas desde hoy y hasta dentro de dos años.',
+  dayBooked: 'No puedes cerrar un día en el que ya tienes una reserva.',
 };
