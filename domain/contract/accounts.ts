@@ -7,7 +7,21 @@ import type { Instant } from '../time';
 import type { SignInChannel } from '../user';
 import type { ActionDefinitions } from './action';
 
-export type AccountErrorCode = 'signInAddressInvalid' | 'codeIncorrect';
+export type AccountErrorCode =
+  | 'signInEmailInvalid'
+  | 'signInPhoneInvalid'
+  | 'smsCountryUnsupported'
+  | 'emailUnavailable'
+  | 'smsUnavailable'
+  | 'codeSendFailed'
+  | 'codeResendTooSoon'
+  | 'codeHourlyLimit'
+  | 'codeSendingPaused'
+  | 'codeMalformed'
+  | 'codeIncorrect'
+  | 'codeAttemptsExhausted'
+  | 'codeExpired'
+  | 'signInLocked';
 
 /** Which features the server has an adapter for. */
 export interface Capabilities {

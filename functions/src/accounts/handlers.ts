@@ -1,4 +1,22 @@
 import type { accountActions } from '../../../domain/contract/accounts';
-import type { Handlers } from '../core/handlers';
+import type { Handler, Handlers } from '../core/handlers';
+import { addRole, createProfile, updateProfile } from './profile';
+import { requestCode } from './requestCode';
+import { verifyCode } from './verifyCode';
 
-export const accountHandlers = {} as Handlers<typeof accountActions>;
+const getCapabilities: Handler<'accounts.getCapabilities'> = async (context) => ({
+  email: context.mailer !== null,
+  sms: context.smsSender !== null,
+  payments: context.paymentGateway !== null,
+  media: context.mediaAdmin !== null,
+  notifications: context.notifier !== null,
+});
+
+export const accountHandlers = {
+  'accounts.getCapabilities': getCapabilities,
+  'accounts.requestCode': requestCode,
+  'accounts.verifyCode': verifyCode,
+  'accounts.createProfile': createProfile,
+  'accounts.updateProfile': updateProfile,
+  'accounts.addRole': addRole,
+} as Handlers<typeof accountActions>;
