@@ -3,6 +3,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import { LOOPBACK_HOST } from '../../../dev/environment';
 import { createLocalServer, type LocalServer } from '../../../dev/server/localServer';
 import { createMovableClock } from '../../../dev/server/movableClock';
+import { clearDatabase } from '../../../dev/tools/database';
 import { getTestStack } from '../../../dev/tools/stack';
 
 interface Fixtures {
@@ -18,12 +19,6 @@ interface Fixtures {
 
 const { projectId, ports, stateDirectory } = getTestStack();
 
-async function clearDatabase() {
-  const url = `http://${LOOPBACK_HOST}:${ports.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-  // The emulator refuses while a trigger of the previous test still holds a lock.
-  await expect.poll(async () => (await fetch(url, { method: 'DELETE' })).ok).toBe(true);
-}
-
 export async function signInAs(page: Page, server: LocalServer, userId: string) {
   const customToken = await server.context.auth.createCustomToken(userId);
   await page.evaluate((token) => globalThis.signInWithToken(token), customToken);
@@ -32,7 +27,7 @@ export async function signInAs(page: Page, server: LocalServer, userId: string) 
 export const test = base.extend<Fixtures>({
   server: [
     async ({}, provide) => {
-      await clearDatabase();
+      await expect.poll(() => clearDatabase(getTestStack())).toBe(true);
       const clock = createMovableClock(stateDirectory);
       clock.setOffsetMs(0);
 
