@@ -1,5 +1,7 @@
 import type { PartyIds } from '../party';
 
+export const MAX_FAVORITE_COUNT = 200;
+
 /** Written by the owner, under `firestore.rules`. */
 export type Favorite = PartyIds;
 

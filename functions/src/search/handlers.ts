@@ -1,4 +1,59 @@
 import type { searchActions } from '../../../domain/contract/search';
+import { AppError } from '../../../domain/errors';
+import { findScheduleError } from '../../../domain/schedule';
+import type { SearchCard } from '../../../domain/search/card';
+import { listNearbyPreviews, listPreviews } from '../../../domain/search/preview';
+import { searchCards, type CareQuery } from '../../../domain/search/search';
+import { readBlockedUserIds } from '../chat/blocks';
+import type { ServerContext } from '../core/context';
 import type { Handlers } from '../core/handlers';
+import { readComparedCaregiver } from './comparison';
+import { readSearchCards } from './indexReader';
 
-export const searchHandlers = {} as Handlers<typeof searchActions>;
+function assertValidQuery({ clock }: ServerContext, { schedule }: CareQuery): void {
+  const scheduleError = findScheduleError(schedule, clock.now());
+  if (scheduleError) throw new AppError(scheduleError);
+}
+
+/** Returns the ids that `userId` can never book: their own, and those on either side of a block. */
+async function readHiddenIds({ db }: ServerContext, userId: string): Promise<Set<string>> {
+  return new Set([userId, ...(await readBlockedUserIds(db, userId))]);
+}
+
+async function readVisibleCards(context: ServerContext, userId: string): Promise<SearchCard[]> {
+  const [cards, hiddenIds] = await Promise.all([
+    readSearchCards(context),
+    readHiddenIds(context, userId),
+  ]);
+  return cards.filter((card) => !hiddenIds.has(card.summary.caregiverId));
+}
+
+export const searchHandlers: Handlers<typeof searchActions> = {
+  async 'search.findCaregivers'(context, query, owner) {
+    assertValidQuery(context, query);
+    return searchCards(await readVisibleCards(context, owner.id), query);
+  },
+
+  async 'search.listNearby'(context, { location }, owner) {
+    return listNearbyPreviews(await readVisibleCards(context, owner.id), location);
+  },
+
+  async 'search.listByIds'(context, { location, caregiverIds }, owner) {
+    const requestedIds = new Set(caregiverIds);
+    const cards = await readVisibleCards(context, owner.id);
+    const requestedCards = cards.filter((card) => requestedIds.has(card.summary.caregiverId));
+    return listPreviews(requestedCards, location);
+  },
+
+  async 'search.compareCaregivers'(context, { caregiverIds, ...query }, owner) {
+    assertValidQuery(context, query);
+    const uniqueIds = [...new Set(caregiverIds)];
+    const [hiddenIds, caregivers] = await Promise.all([
+      readHiddenIds(context, owner.id),
+      Promise.all(uniqueIds.map((id) => readComparedCaregiver(context.db, id, query))),
+    ]);
+    return caregivers
+      .filter((caregiver) => caregiver !== null)
+      .filter(({ profile }) => !hiddenIds.has(profile.userId));
+  },
+};

@@ -1,0 +1,47 @@
+import { calculateDistanceM, type Coordinates } from '../geo';
+import type { Cents } from '../money';
+import { matchOffer, type CareRequest } from '../offer';
+import type { CaregiverSummary, SearchCard } from './card';
+
+export const RADIUS_OPTIONS_KM = [5, 10, 15] as const;
+export const DEFAULT_RADIUS_KM = 5;
+export const MAX_RADIUS_KM = 15;
+
+const DISTANCE_STEP_M = 100;
+
+/** A caregiver who can take the searched booking. */
+export interface SearchResult {
+  caregiver: CaregiverSummary;
+  /** From the searched point to the public pin, as shown. */
+  distanceM: number;
+  /** The fee is included. */
+  totalCents: Cents;
+}
+
+/** Rounds to the distance on screen. The pin is approximate, so it is never below one step. */
+export function roundDistanceM(distanceM: number): number {
+  return Math.max(1, Math.round(distanceM / DISTANCE_STEP_M)) * DISTANCE_STEP_M;
+}
+
+/** Returns, unordered, the caregivers within `radiusKm` of `origin` who can take `request`. */
+export function matchCards(
+  cards: readonly SearchCard[],
+  request: CareRequest,
+  origin: Coordinates,
+  radiusKm: number,
+): SearchResult[] {
+  const results: SearchResult[] = [];
+  for (const { summary, offer } of cards) {
+    const distanceM = calculateDistanceM(origin, summary.pin);
+    if (distanceM > radiusKm * 1000) continue;
+
+    const { price } = matchOffer(offer, request);
+    if (!price) continue;
+    results.push({
+      caregiver: summary,
+      distanceM: roundDistanceM(distanceM),
+      totalCents: price.totalCents,
+    });
+  }
+  return results;
+}

@@ -1,0 +1,105 @@
+import type { BoroughId } from '../boroughs';
+import type { DogSize } from '../dog';
+import type { Coordinates } from '../geo';
+import { buildCareRequest } from '../offer';
+import type { Schedule } from '../schedule';
+import type { SearchCard } from './card';
+import {
+  clearFilters,
+  getApplicableFilters,
+  listActiveFilters,
+  passesFilters,
+  type FilterName,
+  type SearchFilters,
+} from './filters';
+import { matchCards, RADIUS_OPTIONS_KM, type SearchResult } from './match';
+import { getComparator, toSortKey, type SearchSort, type SortKey } from './order';
+
+/** What care is needed, for which dogs, and where. */
+export interface CareQuery {
+  schedule: Schedule;
+  dogSizes: DogSize[];
+  location: Coordinates & { borough: BoroughId };
+}
+
+export interface SearchQuery extends CareQuery {
+  radiusKm: number;
+  filters: SearchFilters;
+  sort: SearchSort;
+}
+
+export interface PageRequest {
+  /** Null asks for the first page. */
+  cursor: SortKey | null;
+  pageSize: number;
+}
+
+/** A wider search that has results. */
+export interface SearchSuggestion {
+  radiusKm: number;
+  clearedFilters: FilterName[];
+  resultCount: number;
+}
+
+export interface SearchPage {
+  results: SearchResult[];
+  /** Over all pages. */
+  totalCount: number;
+  /** Null on the last page. */
+  nextCursor: SortKey | null;
+  /** Empty unless `totalCount` is 0. */
+  suggestions: SearchSuggestion[];
+}
+
+/** Suggests each single change that finds someone, or else the least change of several that does. */
+function listSuggestions(
+  matchWithin: (radiusKm: number) => SearchResult[],
+  currentRadiusKm: number,
+  filters: SearchFilters,
+): SearchSuggestion[] {
+  function buildSuggestion(radiusKm: number, clearedFilters: FilterName[]): SearchSuggestion {
+    const remainingFilters = clearFilters(filters, clearedFilters);
+    const results = matchWithin(radiusKm).filter((match) => passesFilters(match, remainingFilters));
+    return { radiusKm, clearedFilters, resultCount: results.length };
+  }
+  const hasResults = (suggestion: SearchSuggestion) => suggestion.resultCount > 0;
+
+  const activeFilters = listActiveFilters(filters);
+  const widerRadiiKm = RADIUS_OPTIONS_KM.filter((radiusKm) => radiusKm > currentRadiusKm);
+  const singleChanges = [
+    ...activeFilters.map((name) => buildSuggestion(currentRadiusKm, [name])).filter(hasResults),
+    ...widerRadiiKm
+      .map((radiusKm) => buildSuggestion(radiusKm, []))
+      .filter(hasResults)
+      .slice(0, 1),
+  ];
+  if (singleChanges.length > 0 || activeFilters.length === 0) return singleChanges;
+
+  return [currentRadiusKm, ...widerRadiiKm]
+    .map((radiusKm) => buildSuggestion(radiusKm, activeFilters))
+    .filter(hasResults)
+    .slice(0, 1);
+}
+
+export function searchCards(
+  cards: readonly SearchCard[],
+  query: SearchQuery & PageRequest,
+): SearchPage {
+  const { schedule, location, cursor, pageSize } = query;
+  const request = buildCareRequest(schedule, query.dogSizes, location.borough);
+  const matchWithin = (radiusKm: number) => matchCards(cards, request, location, radiusKm);
+  const filters = getApplicableFilters(query.filters, schedule.service);
+  const matches = matchWithin(query.radiusKm).filter((match) => passesFilters(match, filters));
+
+  const compare = getComparator(query.sort);
+  const remaining = matches.filter((match) => !cursor || compare(match, cursor) > 0).sort(compare);
+  const results = remaining.slice(0, pageSize);
+  const lastResult = results.at(-1);
+
+  return {
+    results,
+    totalCount: matches.length,
+    nextCursor: lastResult && remaining.length > pageSize ? toSortKey(lastResult) : null,
+    suggestions: matches.length > 0 ? [] : listSuggestions(matchWithin, query.radiusKm, filters),
+  };
+}

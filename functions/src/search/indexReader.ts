@@ -1,0 +1,65 @@
+import type { Firestore, Timestamp } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import type { SearchCard } from '../../../domain/search/card';
+import { decodeCard } from '../../../domain/search/cardCodec';
+import type { ServerContext } from '../core/context';
+import { calculateFillRatio, getShardCollection, queryCurrentShards } from './shards';
+
+const ALARM_FILL_RATIO = 0.7;
+
+interface CachedShard {
+  updateTime: Timestamp;
+  /** A promise, so that simultaneous searches share one read of a changed shard. */
+  cards: Promise<SearchCard[]>;
+}
+
+type ShardCache = Map<string, CachedShard>;
+
+const shardCaches = new WeakMap<ServerContext, ShardCache>();
+
+function getShardCache(context: ServerContext): ShardCache {
+  const cache: ShardCache = shardCaches.get(context) ?? new Map();
+  shardCaches.set(context, cache);
+  return cache;
+}
+
+async function readShardCards(db: Firestore, shardId: string): Promise<SearchCard[]> {
+  const shard = (await getShardCollection(db).doc(shardId).get()).data();
+  if (!shard) return [];
+
+  const fillRatio = calculateFillRatio(shard);
+  if (fillRatio >= ALARM_FILL_RATIO) {
+    logger.error(
+      `Search index is filling up: shardId=${shardId}, fillRatio=${fillRatio.toFixed(2)}. ` +
+        'Raise SEARCH_SHARD_COUNT and rebuild the index.',
+    );
+  }
+  return Object.entries(shard.cards ?? {}).map(([caregiverId, encodedCard]) =>
+    decodeCard(caregiverId, encodedCard),
+  );
+}
+
+/**
+ * Returns every card, including all changes committed before the call. It lists the shards without
+ * their fields, and reads again only those whose `updateTime` differs from the cached one.
+ */
+export async function readSearchCards(context: ServerContext): Promise<SearchCard[]> {
+  const cache = getShardCache(context);
+  const listing = await queryCurrentShards(context.db).select().get();
+
+  const cardsByShard = await Promise.all(
+    listing.docs.map(({ id: shardId, updateTime }) => {
+      const cachedShard = cache.get(shardId);
+      if (cachedShard?.updateTime.isEqual(updateTime)) return cachedShard.cards;
+
+      const cards = readShardCards(context.db, shardId).catch((error: unknown) => {
+        cache.delete(shardId);
+        throw error;
+      });
+      cache.set(shardId, { updateTime, cards });
+      return cards;
+    }),
+  );
+  return cardsByShard.flat();
+}

@@ -1,0 +1,25 @@
+import type { ComponentProps } from 'react';
+
+import { searchText } from '../../i18n/search';
+import { IconButton } from '../ui/IconButton';
+
+export interface HeartButtonProps {
+  isFavorite: boolean;
+  onPress: () => void;
+  /** Names the caregiver for screen readers, where a screen has several hearts. */
+  displayName?: string;
+  variant?: ComponentProps<typeof IconButton>['variant'];
+}
+
+export function HeartButton({ isFavorite, onPress, displayName, variant }: HeartButtonProps) {
+  const { add, remove } = searchText.favorite;
+  return (
+    <IconButton
+      icon={isFavorite ? 'heart' : 'heart-outline'}
+      label={isFavorite ? remove(displayName) : add(displayName)}
+      color={isFavorite && variant !== 'header' ? 'live' : undefined}
+      variant={variant}
+      onPress={onPress}
+    />
+  );
+}
