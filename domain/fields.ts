@@ -13,8 +13,7 @@ export type FieldErrorCode =
   | 'rateOutOfRange'
   | 'weightInvalid'
   | 'dateInvalid'
-  | 'dateInFuture'
-  | 'capacityBelowMaxDogs';
+  | 'dateInFuture';
 
 export function buildFieldIssue(code: FieldErrorCode) {
   return { code: 'custom' as const, params: { code } };

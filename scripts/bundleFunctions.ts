@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { cp, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { BuildOptions } from 'esbuild';
@@ -6,6 +6,8 @@ import type { BuildOptions } from 'esbuild';
 import { dependencies } from '../package.json';
 
 const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions'] as const;
+// The functions read this directory on demand, relative to their working directory.
+const PLACE_DATA_DIRECTORY = 'generated/places';
 
 /** Writes the `package.json` of a functions bundle and returns the esbuild options for its code. */
 export async function prepareFunctionsBundle(
@@ -21,6 +23,10 @@ export async function prepareFunctionsBundle(
   };
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
+  await mkdir(PLACE_DATA_DIRECTORY, { recursive: true });
+  await cp(PLACE_DATA_DIRECTORY, path.join(outputDirectory, PLACE_DATA_DIRECTORY), {
+    recursive: true,
+  });
 
   return {
     entryPoints: [entryPoint],

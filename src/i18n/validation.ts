@@ -9,7 +9,6 @@ const FIELD_ERRORS: Record<FieldErrorCode, string> = {
   weightInvalid: 'Escribe el peso en kilos, hasta 120. Por ejemplo, 4.5.',
   dateInvalid: 'Escribe la fecha como día/mes/año. Por ejemplo, 15/03/2022.',
   dateInFuture: 'La fecha no puede ser futura.',
-  capacityBelowMaxDogs: 'El cupo no puede ser menor que los perros por reserva.',
 };
 
 const REQUIRED_MESSAGE = 'Este dato es obligatorio.';

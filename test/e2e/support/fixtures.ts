@@ -1,6 +1,5 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
-import { LOOPBACK_HOST } from '../../../dev/environment';
 import { createLocalServer, type LocalServer } from '../../../dev/server/localServer';
 import { createMovableClock } from '../../../dev/server/movableClock';
 import { clearDatabase } from '../../../dev/tools/database';
@@ -17,7 +16,7 @@ interface Fixtures {
   ) => Promise<Page>;
 }
 
-const { projectId, ports, stateDirectory } = getTestStack();
+const { projectId, stateDirectory } = getTestStack();
 
 export async function signInAs(page: Page, server: LocalServer, userId: string) {
   const customToken = await server.context.auth.createCustomToken(userId);
