@@ -91,3 +91,7 @@ export function getBookableRates(profile: CaregiverProfile, rates: RateTable): R
     walk: pickRates('walk', profile.offersWalks),
   };
 }
+
+export function hasStayRates(rates: RateTable): boolean {
+  return rates.boarding !== null || rates.daycare !== null;
+}

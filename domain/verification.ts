@@ -1,4 +1,10 @@
-import type { CaregiverProfile, HomeFacts, ReviewedHome, VerificationStatus } from './caregiver';
+import type {
+  Caregiver,
+  CaregiverProfile,
+  HomeFacts,
+  ReviewedHome,
+  VerificationStatus,
+} from './caregiver';
 import { AppError } from './errors';
 import type { Instant } from './time';
 
@@ -29,11 +35,14 @@ export interface VerificationState {
   verification: Verification;
 }
 
+/** Everything that is stored about one caregiver. */
+export type CaregiverDocuments = Caregiver & VerificationState;
+
 export type VerificationEdit = Partial<
   Omit<Verification, 'userId' | 'status' | 'submittedAt' | 'rejectReason'>
 >;
 
-type DraftHome = Omit<ReviewedHome, 'reviewedAt'>;
+export type DraftHome = Omit<ReviewedHome, 'reviewedAt'>;
 
 export function isIdentityApproved(profile: CaregiverProfile): boolean {
   return profile.verification === 'approved';

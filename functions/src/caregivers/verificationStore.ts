@@ -1,20 +1,17 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { Caregiver } from '../../../domain/caregiver';
 import { AppError } from '../../../domain/errors';
-import type { VerificationState } from '../../../domain/verification';
+import type { CaregiverDocuments, VerificationState } from '../../../domain/verification';
 import type { ServerContext } from '../core/context';
 import { getDocumentRef, readDocument } from '../core/firestore';
 import { readCaregiver, writeCaregiver } from './store';
-
-type StoredState = Caregiver & VerificationState;
 
 /** Reads all of a caregiver's documents. Throws `notFound` if `caregiverId` is no caregiver. */
 export async function readVerificationState(
   { db }: ServerContext,
   transaction: Transaction,
   caregiverId: string,
-): Promise<StoredState> {
+): Promise<CaregiverDocuments> {
   const [caregiver, verification] = await Promise.all([
     readCaregiver(db, caregiverId, transaction),
     readDocument(db, 'verifications', caregiverId, transaction),
@@ -27,7 +24,7 @@ export async function readVerificationState(
 export function writeVerificationState(
   context: ServerContext,
   transaction: Transaction,
-  stored: StoredState,
+  stored: CaregiverDocuments,
   { profile, verification }: VerificationState,
 ): void {
   if (profile !== stored.profile) writeCaregiver(context, transaction, stored, { profile });

@@ -1,0 +1,7 @@
+import { createPendingVerificationsSource } from '../../services/caregivers';
+import { useListener } from '../useListener';
+
+/** The operator's queue, oldest first. */
+export function usePendingVerifications() {
+  return useListener(createPendingVerificationsSource());
+}
