@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
-import { readFile, rm } from 'node:fs/promises';
+import { existsSync, statSync } from 'node:fs';
+import { readFile, truncate } from 'node:fs/promises';
 
 import { onRequest, type Request } from 'firebase-functions/https';
 
@@ -43,7 +43,8 @@ export function createMediaFunction(getContext: () => ServerContext, files: Medi
     const filePath = files.getFilePath(location);
     switch (request.method) {
       case 'GET': {
-        if (!existsSync(filePath)) return void response.sendStatus(404);
+        if (!statSync(filePath, { throwIfNoEntry: false })?.size)
+          return void response.sendStatus(404);
         const isPrivate = location.directory === 'private';
         response.set('Cache-Control', isPrivate ? 'no-store' : 'max-age=31536000, immutable');
         return void response.type('image/jpeg').send(await readFile(filePath));
@@ -54,7 +55,8 @@ export function createMediaFunction(getContext: () => ServerContext, files: Medi
         await files.writeFileOnce(location, request.rawBody);
         return void response.sendStatus(201);
       case 'DELETE':
-        await rm(filePath, { force: true });
+        // An empty file keeps the path taken, so that a reviewed photo cannot be replaced.
+        if (existsSync(filePath)) await truncate(filePath);
         return void response.sendStatus(204);
       default:
         return void response.sendStatus(405);

@@ -13,6 +13,7 @@ export interface MediaStore {
   readonly urlPrefix: string;
   /** Returns `urlPrefix + path`. If `path` already exists, keeps that file and returns its URL. */
   upload(file: MediaFile, path: string): Promise<string>;
+  /** The path stays taken, so that a reviewed photo cannot be replaced under the same URL. */
   remove(url: string): Promise<void>;
   /** Maps a stored URL to the address that this device loads it from. */
   getDownloadUri(url: string): string;

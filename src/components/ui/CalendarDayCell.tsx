@@ -6,7 +6,7 @@ import type { ColorToken } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-const VARIANTS = {
+export const DAY_VARIANTS = {
   plain: { className: '', color: 'primary' },
   tinted: { className: 'bg-brand-tint', color: 'brand' },
   selected: { className: 'bg-brand', color: 'on-brand' },
@@ -16,7 +16,7 @@ const VARIANTS = {
 } satisfies Record<string, { className: string; color: ColorToken }>;
 
 export interface DayAppearance {
-  variant: keyof typeof VARIANTS;
+  variant: keyof typeof DAY_VARIANTS;
   /** A few characters under the number. */
   caption?: string;
   /** Read out after the date. */
@@ -33,7 +33,7 @@ interface CalendarDayCellProps {
 
 export function CalendarDayCell({ day, isToday, appearance, onPress }: CalendarDayCellProps) {
   const { variant, caption, description, isDisabled } = appearance;
-  const { className, color } = VARIANTS[variant];
+  const { className, color } = DAY_VARIANTS[variant];
   const label = [formatDay(day, "EEEE d 'de' MMMM"), description].filter(Boolean).join(', ');
 
   const content = (
