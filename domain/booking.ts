@@ -21,6 +21,9 @@ export const BOOKING_STATUSES = [
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
 export const OPEN_STATUSES: readonly BookingStatus[] = ['requested', 'accepted', 'paid', 'active'];
+export const UNPAID_STATUSES: readonly BookingStatus[] = ['requested', 'accepted'];
+/** The statuses in which a booking takes capacity from its caregiver. */
+export const HOLDING_STATUSES: readonly BookingStatus[] = ['accepted', 'paid', 'active'];
 export const CLOSED_STATUSES = BOOKING_STATUSES.filter((status) => !OPEN_STATUSES.includes(status));
 
 /** After completion the dog may still be there, so address, care card and chat stay open. */
@@ -66,12 +69,17 @@ export interface Booking extends Quote, PartyIds {
   events: BookingEvent[];
   /** When the sweep must next look at this booking. Null if it never has to. */
   dueAt: Instant | null;
+  /** The captured payment. */
   paymentId: string | null;
+  /** The payment attempt whose outcome is not known yet. A retry reuses it. */
+  pendingPaymentId: string | null;
   /** The sum of refunds granted, whether settled or still owed. */
   refundedCents: Cents;
   cancelledBy: Actor | null;
   reviewedBy: Party[];
   createdAt: Instant;
+  /** The time of the `completed` event, repeated here so that it can be queried. */
+  completedAt: Instant | null;
 }
 
 export type CareCardDog = Omit<Dog, 'ownerId' | 'archived'>;
@@ -103,6 +111,14 @@ export function findEventTime(
 
 export function isNoShow(booking: Booking, now: Instant): boolean {
   return booking.status === 'paid' && now >= booking.startAt + NO_SHOW_DELAY_MS;
+}
+
+/** Returns true if the service ran for less than half of its booked time. */
+export function isEarlyEnd(booking: Pick<Booking, 'events' | 'startAt' | 'endAt'>): boolean {
+  const startedAt = findEventTime(booking, 'active');
+  const completedAt = findEventTime(booking, 'completed');
+  if (startedAt === null || completedAt === null) return false;
+  return completedAt - startedAt < (booking.endAt - booking.startAt) / 2;
 }
 
 export function isInFeedbackWindow(booking: Booking, now: Instant): boolean {

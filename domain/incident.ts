@@ -5,6 +5,8 @@ import type { Instant } from './time';
 export const PROBLEM_KINDS = ['cage', 'careElsewhere', 'noShow', 'other'] as const;
 export type ProblemKind = (typeof PROBLEM_KINDS)[number];
 
+export const MAX_REPORTS_PER_BOOKING = 10;
+
 export type IncidentKind = ProblemKind | 'notStarted' | 'earlyEnd' | 'refundOwed' | 'chatReport';
 
 /** An entry in the operator's list of what needs attention. */

@@ -27,5 +27,7 @@ export interface Payment {
   refunds: Refund[];
   /** When the sweep must resolve a pending charge or retry an owed refund. Otherwise null. */
   dueAt: Instant | null;
+  /** When the charge was last sent to the gateway. */
+  attemptedAt: Instant;
   createdAt: Instant;
 }

@@ -32,6 +32,13 @@ export function getOwnerRefundPercent(startAt: Instant, cancelledAt: Instant): R
   return cancelledAt <= halfRefundUntil ? 50 : 0;
 }
 
+/** Returns what was captured less the refunds already granted. */
+export function getRefundableCents(
+  booking: Pick<Booking, 'paymentId' | 'totalCents' | 'refundedCents'>,
+): Cents {
+  return booking.paymentId ? booking.totalCents - booking.refundedCents : 0;
+}
+
 /** The refund never exceeds what was paid less the refunds already granted. */
 export function calculateRefund(
   booking: Pick<Booking, 'status' | 'startAt' | 'totalCents' | 'refundedCents'>,

@@ -135,6 +135,17 @@ export function canApplyTransition(
   return findTransitionError(booking, name, actor, now) === null;
 }
 
+/** Returns true if the timeline shows that `actor` has already applied the transition. */
+export function hasAppliedTransition(
+  booking: BookingState,
+  name: TransitionName,
+  actor: Actor,
+): boolean {
+  return booking.events.some(
+    (event) => event.status === TRANSITIONS[name].to && event.actor === actor,
+  );
+}
+
 /** Returns the transition that happens by itself if nobody acts, and when. */
 export function findTimeout(
   booking: BookingState,

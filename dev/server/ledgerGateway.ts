@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import type { Cents } from '../../domain/money';
 import type { ChargeResult, PaymentGateway } from '../../functions/src/ports/paymentGateway';
 import { WALLET_TOKENS } from '../walletTokens';
@@ -19,7 +21,8 @@ function toChargeResult({ kind, chargeRef }: LedgerEntry): ChargeResult {
 }
 
 function buildProviderRef(prefix: string, idempotencyKey: string): string {
-  return `${prefix}-${idempotencyKey.replaceAll('-', '').slice(-12).toUpperCase()}`;
+  const digest = createHash('sha256').update(idempotencyKey).digest('hex');
+  return `${prefix}-${digest.slice(0, 12).toUpperCase()}`;
 }
 
 /** A payment gateway that moves no money and records each movement by idempotency key. */

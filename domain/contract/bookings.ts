@@ -29,6 +29,10 @@ export type BookingErrorCode =
   | 'paymentReversed'
   | 'refundChanged'
   | 'refundExceedsCharge'
+  | 'refundAlreadyGranted'
+  | 'refundStillOwed'
+  | 'tooManyReports'
+  | 'incidentAlreadyClosed'
   | 'alreadyReviewed'
   | 'feedbackWindowClosed';
 

@@ -1,5 +1,12 @@
-import type { ServerContext } from '../core/context';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
 
-export function createBookingTriggers(_getContext: () => ServerContext) {
-  return {};
+import type { ServerContext } from '../core/context';
+import { refreshCareCards } from './careCards';
+
+export function createBookingTriggers(getContext: () => ServerContext) {
+  return {
+    onDogUpdated: onDocumentUpdated({ document: 'dogs/{dogId}', retry: true }, ({ params }) =>
+      refreshCareCards(getContext(), params.dogId),
+    ),
+  };
 }

@@ -17,8 +17,9 @@ export interface RefundRequest {
 }
 
 /**
- * A call repeated with the same `idempotencyKey` moves no money and returns the first result.
- * A rejected promise means that the outcome is unknown: the money may or may not have moved.
+ * A call repeated with the same `idempotencyKey` moves no money and returns the first result, even
+ * with another `walletToken`. A rejected promise means that the outcome is unknown: the money may
+ * or may not have moved. A charge must reach the gateway within an hour of the call, or never.
  */
 export interface PaymentGateway {
   charge(request: ChargeRequest): Promise<ChargeResult>;
