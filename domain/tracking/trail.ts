@@ -41,3 +41,20 @@ export interface PointChunk {
   /** `[recordedAt - firstRecordedAt, accuracyM]` of each point, in the same delta encoding. */
   encodedReadings: string;
 }
+
+/** Returns a copy of `points`, oldest first. */
+export function sortPoints(points: readonly LocationPoint[]): LocationPoint[] {
+  return [...points].sort((first, second) => first.recordedAt - second.recordedAt);
+}
+
+/** `waiting` is the time between the start and the first point, until that too is overdue. */
+export type Freshness = 'waiting' | 'live' | 'stale';
+
+export function getFreshness(
+  lastPoint: LocationPoint | null,
+  startedAt: Instant,
+  now: Instant,
+): Freshness {
+  if (now - (lastPoint?.recordedAt ?? startedAt) >= STALE_AFTER_MS) return 'stale';
+  return lastPoint ? 'live' : 'waiting';
+}

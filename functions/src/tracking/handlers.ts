@@ -1,4 +1,10 @@
 import type { trackingActions } from '../../../domain/contract/tracking';
 import type { Handlers } from '../core/handlers';
+import { addNote, addPhoto } from './feed';
+import { addPoints } from './points';
 
-export const trackingHandlers = {} as Handlers<typeof trackingActions>;
+export const trackingHandlers: Handlers<typeof trackingActions> = {
+  'tracking.addPoints': addPoints,
+  'tracking.addPhoto': addPhoto,
+  'tracking.addNote': addNote,
+};

@@ -1,0 +1,28 @@
+import type { Query } from 'firebase-admin/firestore';
+
+import type { ServerContext } from '../core/context';
+import { getCollection, readPages } from '../core/firestore';
+
+async function deleteQueryResults(query: Query): Promise<void> {
+  for await (const page of readPages(query.select())) {
+    await Promise.all(page.map((document) => document.ref.delete()));
+  }
+}
+
+/** Deletes the points, photos and notes of every booking of `userId`. Repeating it is safe. */
+export async function deleteTrackingData({ db }: ServerContext, userId: string): Promise<void> {
+  const queryByParticipant = (name: 'trails' | 'photos' | 'serviceNotes') =>
+    getCollection(db, name).where('participantIds', 'array-contains', userId);
+
+  await deleteQueryResults(queryByParticipant('photos'));
+  await deleteQueryResults(queryByParticipant('serviceNotes'));
+  for await (const trails of readPages(queryByParticipant('trails'))) {
+    for (const trail of trails) {
+      // The trail is deleted last, because a retry finds the points through it.
+      await deleteQueryResults(
+        getCollection(db, 'locationPoints').where('bookingId', '==', trail.id),
+      );
+      await trail.ref.delete();
+    }
+  }
+}
