@@ -6,7 +6,7 @@ import { toDisplayName, type User } from '../../../domain/user';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 
-interface AuditedChange {
+export interface AuditedChange {
   action: AuditAction;
   /** Null for a script run with project credentials. */
   operator: User | null;
