@@ -23,3 +23,12 @@ export interface Dog {
   /** A removed dog is archived, so that its bookings keep it. */
   archived: boolean;
 }
+
+/** Counts the whole months from `birthDate` to `today`. */
+export function getAgeInMonths(birthDate: Day, today: Day): number {
+  const start = new Date(birthDate);
+  const end = new Date(today);
+  const calendarMonths =
+    (end.getUTCFullYear() - start.getUTCFullYear()) * 12 + end.getUTCMonth() - start.getUTCMonth();
+  return Math.max(0, end.getUTCDate() < start.getUTCDate() ? calendarMonths - 1 : calendarMonths);
+}

@@ -5,7 +5,14 @@ import type { Rating } from './review';
 import type { Instant } from './time';
 
 export type Role = Party | 'operator';
+export type RoleChoice = Party | 'both';
 export type SignInChannel = 'email' | 'sms';
+
+/** Why an account cannot be deleted yet. */
+export type DeletionBlocker = 'openBooking' | 'recentService' | 'openIncident' | 'unsettledPayment';
+
+/** Replaces a deleted user in the records that other users keep. */
+export const DELETED_IDENTITY: PublicIdentity = { displayName: 'Cuenta eliminada', photoUrl: null };
 
 /** Created at first sign-in. A token without one is refused everywhere. */
 export interface Account {

@@ -4,7 +4,7 @@ import { mediaUrlSchema, nameSchema, phoneSchema } from '../fields';
 import { PARTIES } from '../party';
 import { addressSchema } from '../place';
 import type { Instant } from '../time';
-import type { SignInChannel } from '../user';
+import type { DeletionBlocker, SignInChannel } from '../user';
 import type { ActionDefinitions } from './action';
 
 export type AccountErrorCode =
@@ -21,7 +21,8 @@ export type AccountErrorCode =
   | 'codeIncorrect'
   | 'codeAttemptsExhausted'
   | 'codeExpired'
-  | 'signInLocked';
+  | 'signInLocked'
+  | 'deletionBlocked';
 
 /** Which features the server has an adapter for. */
 export interface Capabilities {
@@ -41,6 +42,8 @@ export const profileSchema = z.object({
   photoUrl: mediaUrlSchema.nullable(),
   home: addressSchema,
 });
+
+export type ProfileValues = z.infer<typeof profileSchema>;
 
 export const accountActions = {
   'accounts.getCapabilities': {
@@ -68,6 +71,11 @@ export const accountActions = {
     access: 'user',
     input: z.object({ role: z.enum(PARTIES) }),
     output: z.void(),
+  },
+  'accounts.listDeletionBlockers': {
+    access: 'account',
+    input: z.object({}),
+    output: z.custom<DeletionBlocker[]>(),
   },
   'accounts.deleteAccount': { access: 'account', input: z.object({}), output: z.void() },
 } as const satisfies ActionDefinitions;

@@ -1,12 +1,22 @@
+import { defineSecret, defineString } from 'firebase-functions/params';
+
+import { DEFAULT_ADAPTERS } from './adapters/defaultAdapters';
+import { createSmtpMailer } from './adapters/smtpMailer';
 import { createContextProvider, createFunctions } from './createFunctions';
+import type { Mailer } from './ports/mailer';
 
-const getContext = createContextProvider(() => ({
-  clock: { now: () => Date.now() },
-  mailer: null,
-  smsSender: null,
-  paymentGateway: null,
-  notifier: null,
-  mediaAdmin: null,
-}));
+const smtpUrl = defineSecret('SMTP_URL');
+const mailFrom = defineString('MAIL_FROM', {
+  default: '',
+  description: 'The sender of sign-in codes, such as: Apapacho <hola@example.com>',
+});
 
-module.exports = createFunctions(getContext);
+function createMailer(): Mailer | null {
+  const url = smtpUrl.value().trim();
+  const from = mailFrom.value();
+  return url && from ? createSmtpMailer({ url, from }) : null;
+}
+
+const getContext = createContextProvider(() => ({ ...DEFAULT_ADAPTERS, mailer: createMailer() }));
+
+module.exports = createFunctions(getContext, { secrets: [smtpUrl] });

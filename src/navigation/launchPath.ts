@@ -17,6 +17,11 @@ export function getLaunchPath(): string | null {
   return launchPath;
 }
 
+/** Sets the screen that the main navigator opens on when it next mounts. */
+export function setLaunchPath(path: string): void {
+  launchPath = path;
+}
+
 export function clearLaunchPath(): void {
   launchPath = null;
 }

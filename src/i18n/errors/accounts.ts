@@ -32,4 +32,5 @@ export const accountErrors: ErrorMessages<AccountErrorCode> = {
   codeExpired: 'Este código ya venció o ya se usó. Pide uno nuevo.',
   signInLocked: (details) =>
     `Hubo demasiados intentos fallidos. Por tu seguridad, podrás entrar en ${formatRetryDelay(details)}.`,
+  deletionBlocked: 'Todavía no podemos eliminar tu cuenta: tienes algo pendiente.',
 };
