@@ -32,8 +32,12 @@ module.exports = function createExpoConfig({ projectRoot }) {
         monochromeImage: getAssetPath('adaptive-icon.png'),
         backgroundColor: light.header,
       },
-      // expo-task-manager schedules a persisted job, which crashes without this permission.
-      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      permissions: [
+        // expo-task-manager schedules a persisted job, which crashes without this.
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        // Android 13 hides the tracking service's notification without this.
+        'android.permission.POST_NOTIFICATIONS',
+      ],
       // Keeps cached messages, addresses and the session out of cloud backups.
       allowBackup: false,
     },

@@ -18,3 +18,9 @@ export function parsePhone(text: string): string | null {
 export function isMexicanPhone(e164Phone: string): boolean {
   return e164Phone.startsWith('+52');
 }
+
+/** `55 1234 5678` for a Mexican number, and the international format for any other. */
+export function formatPhone(e164Phone: string): string {
+  const format = isMexicanPhone(e164Phone) ? 'NATIONAL' : 'INTERNATIONAL';
+  return parsePhoneNumberFromString(e164Phone)?.format(format) ?? e164Phone;
+}

@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
 import { useIsOperator } from '../hooks/useCurrentUser';
-import { clearLaunchPath } from './launchPath';
+import { clearLaunchPath, getLaunchPath } from './launchPath';
 import { MainTabs } from './MainTabs';
 import { accountRoutes } from './routes/account';
 import { adminRoutes } from './routes/admin';
@@ -48,14 +48,15 @@ declare global {
 
 const Navigation = createStaticNavigation(MainStack);
 
-function buildInitialState(path: string | null) {
+function buildInitialState() {
+  const path = getLaunchPath();
   if (!path) return undefined;
   const screens = createPathConfigForStaticNavigation(MainStack) ?? {};
   return getStateFromPath<Record<string, undefined>>(path, { initialRouteName: 'Tabs', screens });
 }
 
-export function MainNavigation({ launchPath }: { launchPath: string | null }) {
-  const [initialState] = useState(() => buildInitialState(launchPath));
+export function MainNavigation() {
+  const [initialState] = useState(buildInitialState);
   return (
     <Navigation {...useContainerProps()} initialState={initialState} onReady={clearLaunchPath} />
   );

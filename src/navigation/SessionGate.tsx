@@ -8,7 +8,7 @@ import { useCapabilities } from '../hooks/useCapabilities';
 import { UserIdContext } from '../hooks/useCurrentUser';
 import { useSessionSync } from '../hooks/useSessionSync';
 import { useAppSelector } from '../store/hooks';
-import { getLaunchPath } from './launchPath';
+import './launchPath';
 import { SignedOutNavigation } from './SignedOutNavigation';
 
 /** Loads the signed-in app on demand. Unlike `React.lazy`, a failed download can be retried. */
@@ -20,7 +20,7 @@ function SignedInAppLoader() {
     structuralSharing: false,
   });
 
-  if (data) return <data.SignedInApp launchPath={getLaunchPath()} />;
+  if (data) return <data.SignedInApp />;
   if (!isError) return <LaunchView />;
   return (
     <FullScreenMessage>

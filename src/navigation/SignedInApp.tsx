@@ -8,13 +8,13 @@ import { createDocumentSource } from '../services/listeners';
 import { MainNavigation } from './MainNavigation';
 import { ProfileSetupNavigation } from './ProfileSetupNavigation';
 
-export function SignedInApp({ launchPath }: { launchPath: string | null }) {
+export function SignedInApp() {
   const { data: user, error, retry } = useListener(createDocumentSource('users', useUserId()));
 
   if (user) {
     return (
       <CurrentUserContext value={user}>
-        <MainNavigation launchPath={launchPath} />
+        <MainNavigation />
       </CurrentUserContext>
     );
   }

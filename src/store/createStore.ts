@@ -20,18 +20,19 @@ export interface ThunkServices {
 export function createAppStore() {
   const thunkServices: ThunkServices = { flushStorage: () => persistor.flush() };
 
+  const reducer = {
+    session: persistSlice(sessionSlice, { version: 1 }),
+    settings: persistSlice(settingsSlice, { version: 1 }),
+    cache: persistSlice(cacheSlice, { version: 1, throttle: 250 }),
+    ...createAccountReducers(),
+    ...createBookingReducers(),
+    ...createPlaceReducers(),
+    ...createSearchReducers(),
+    ...createChatReducers(),
+    ...createTrackingReducers(),
+  };
   const store = configureStore({
-    reducer: {
-      session: persistSlice(sessionSlice, { version: 1 }),
-      settings: persistSlice(settingsSlice, { version: 1 }),
-      cache: persistSlice(cacheSlice, { version: 1, throttle: 250 }),
-      ...createAccountReducers(),
-      ...createBookingReducers(),
-      ...createPlaceReducers(),
-      ...createSearchReducers(),
-      ...createChatReducers(),
-      ...createTrackingReducers(),
-    },
+    reducer,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: thunkServices },

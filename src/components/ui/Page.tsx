@@ -1,10 +1,10 @@
 import { useContext, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { commonText } from '../../i18n/common';
-import { KeyboardInsetView } from './keyboard';
+import { KeyboardFooterView, KeyboardInsetView, KeyboardScrollView } from './keyboard';
 import { IsTabScreenContext, PageStatusContext } from './pageContext';
 import { StatusStrip } from './StatusStrip';
 import { TitleBar, type TitleBarProps } from './TitleBar';
@@ -38,10 +38,10 @@ export function Page({
   const isOnline = useIsOnline();
 
   const columnClasses = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-column'}`;
-  const bottomPadding = { paddingBottom: isTabScreen ? 0 : insets.bottom };
+  const bottomInset = isTabScreen ? 0 : insets.bottom;
 
   return (
-    <KeyboardInsetView hasBottomInset={!isTabScreen}>
+    <KeyboardInsetView isEnabled={layout === 'fill'} bottomInset={bottomInset}>
       <View className="flex-1 bg-header" style={{ paddingTop: insets.top }}>
         <View className={`gap-3 px-5 py-3 ${columnClasses}`}>
           <TitleBar {...titleBar} showBack={showBack ?? !isTabScreen} />
@@ -54,15 +54,23 @@ export function Page({
           )}
           {status}
           {layout === 'scroll' ? (
-            <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+            <KeyboardScrollView>
               <View className={`gap-5 p-5 ${columnClasses}`}>{children}</View>
-            </ScrollView>
+            </KeyboardScrollView>
           ) : (
             <View className={`flex-1 ${columnClasses}`}>{children}</View>
           )}
-          <View className={footer ? 'border-t border-border bg-card' : ''} style={bottomPadding}>
-            {footer && <View className={`gap-2 px-5 py-3 ${columnClasses}`}>{footer}</View>}
-          </View>
+          <KeyboardFooterView
+            isEnabled={layout === 'scroll' && !isTabScreen}
+            bottomInset={bottomInset}
+          >
+            <View
+              className={footer ? 'border-t border-border bg-card' : ''}
+              style={{ paddingBottom: bottomInset }}
+            >
+              {footer && <View className={`gap-2 px-5 py-3 ${columnClasses}`}>{footer}</View>}
+            </View>
+          </KeyboardFooterView>
         </View>
       </View>
     </KeyboardInsetView>

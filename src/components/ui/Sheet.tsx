@@ -29,7 +29,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
       onRequestClose={onClose}
     >
       <ThemeScope>
-        <KeyboardInsetView hasBottomInset>
+        <KeyboardInsetView bottomInset={insets.bottom}>
           <View
             className="flex-1 justify-end bg-scrim"
             style={{ paddingTop: insets.top + MIN_TOP_GAP }}

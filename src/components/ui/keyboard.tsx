@@ -1,23 +1,53 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
+// Leaves room under the focused field for its error and for the page's footer.
+const FOCUSED_FIELD_MARGIN = 130;
+
+interface KeyboardViewProps extends PropsWithChildren {
+  isEnabled?: boolean;
+  /** The content's own padding for the home bar, which can go under the keyboard. */
+  bottomInset: number;
+}
+
 /** Shrinks its content above the keyboard, which edge-to-edge Android does not do by itself. */
-export function KeyboardInsetView({
-  hasBottomInset,
-  children,
-}: PropsWithChildren<{ hasBottomInset: boolean }>) {
-  const insets = useSafeAreaInsets();
+export function KeyboardInsetView({ isEnabled = true, bottomInset, children }: KeyboardViewProps) {
   return (
     <KeyboardAvoidingView
+      enabled={isEnabled}
       behavior="padding"
-      // The keyboard covers the home bar, so the content's padding for it can go under the keyboard.
-      keyboardVerticalOffset={hasBottomInset ? -insets.bottom : 0}
+      keyboardVerticalOffset={-bottomInset}
       style={{ flex: 1 }}
     >
       {children}
     </KeyboardAvoidingView>
+  );
+}
+
+/** Moves its content up with the keyboard. */
+export function KeyboardFooterView({ isEnabled = true, bottomInset, children }: KeyboardViewProps) {
+  return (
+    <KeyboardStickyView enabled={isEnabled} offset={{ opened: bottomInset }}>
+      {children}
+    </KeyboardStickyView>
+  );
+}
+
+/** Scrolls the focused field into view when the keyboard opens. */
+export function KeyboardScrollView({ children }: PropsWithChildren) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_MARGIN}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+    >
+      {children}
+    </KeyboardAwareScrollView>
   );
 }
