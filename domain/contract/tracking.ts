@@ -49,4 +49,10 @@ export const trackingActions = {
     }),
     output: z.void(),
   },
+  /** For a note tapped by mistake. Succeeds if the note is already gone. */
+  'tracking.removeNote': {
+    access: 'caregiver',
+    input: z.object({ bookingId: idSchema, noteId: idSchema }),
+    output: z.void(),
+  },
 } as const satisfies ActionDefinitions;

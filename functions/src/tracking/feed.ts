@@ -66,3 +66,11 @@ export const addNote: Handler<'tracking.addNote'> = async (context, input, calle
     participantIds: booking.participantIds,
   });
 };
+
+export const removeNote: Handler<'tracking.removeNote'> = async (context, input, caller) => {
+  await requireWritableService(context, input.bookingId, caller.id);
+  const note = await readDocument(context.db, 'serviceNotes', input.noteId);
+  if (!note) return;
+  if (note.bookingId !== input.bookingId) throw new AppError('forbidden');
+  await getDocumentRef(context.db, 'serviceNotes', note.id).delete();
+};
