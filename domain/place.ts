@@ -19,7 +19,14 @@ export interface Area {
 }
 
 export type PlacePrecision =
-  'houseNumber' | 'corner' | 'station' | 'street' | 'neighborhood' | 'postalCode' | 'borough';
+  | 'houseNumber'
+  | 'corner'
+  | 'station'
+  | 'landmark'
+  | 'street'
+  | 'neighborhood'
+  | 'postalCode'
+  | 'borough';
 
 /** A geocoder match inside the service area. */
 export interface Place extends Coordinates {

@@ -25,3 +25,16 @@ mkdirSync('generated', { recursive: true });
 if (!existsSync(OUTPUT_PATH) || readFileSync(OUTPUT_PATH, 'utf8') !== json) {
   writeFileSync(OUTPUT_PATH, json);
 }
+
+const labels = readPlaces('neighborhoods.csv').map(({ label, lat, lng }) => ({
+  kind: 'neighborhood',
+  text: label,
+  lat,
+  lng,
+  minZoom: 12,
+}));
+const basemapJson = JSON.stringify({ shapes: [], labels });
+writeFileSync(
+  'generated/basemap.ts',
+  `export const BASEMAP_JSON: string = ${JSON.stringify(basemapJson)};\n`,
+);

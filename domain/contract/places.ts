@@ -4,7 +4,8 @@ import { addressLineSchema, coordinatesSchema } from '../fields';
 import type { GeocodeResult, PointLocation } from '../place';
 import type { ActionDefinitions } from './action';
 
-export type PlaceErrorCode = 'outsideServiceArea' | 'boroughMismatch';
+export type PlaceErrorCode =
+  'outsideServiceArea' | 'boroughMismatch' | 'positionDenied' | 'positionUnavailable';
 
 export const placeActions = {
   'places.geocodeAddress': {

@@ -1,3 +1,6 @@
+import { persistSlice } from '../persistence';
+import { recentPlacesSlice } from './recentPlaces';
+
 export function createPlaceReducers() {
-  return {};
+  return { recentPlaces: persistSlice(recentPlacesSlice, { version: 1 }) };
 }

@@ -1,0 +1,111 @@
+import { useContext, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
+
+import { ColorSchemeContext, usePalette } from '../../theme/theme';
+import { CITY_CAMERA } from './camera';
+import { getMarkerZIndex, MarkerView } from './MarkerView';
+import { toCamera, toCoordinates, toLatLng, toRegion } from './region';
+import type { CityMapProps, MapMarker } from './types';
+
+const CIRCLE_FILL_ALPHA_HEX = '29';
+
+/** Android draws a marker's view once, so a change of appearance must mount a new marker. */
+function getMarkerKey(marker: MapMarker): string {
+  const variant = marker.kind === 'price' ? `${marker.text}:${marker.isSelected}` : marker.kind;
+  return `${marker.id}:${variant}`;
+}
+
+/** Apple Maps on iOS, and Google Maps on Android. */
+export function NativeMap({
+  label,
+  camera,
+  markers = [],
+  polylines = [],
+  circles = [],
+  isInteractive = true,
+  bottomInset = 0,
+  onUserMove,
+  onPress,
+}: CityMapProps) {
+  const palette = usePalette();
+  const colorScheme = useContext(ColorSchemeContext);
+  const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  // Apple Maps does not report `isGesture`.
+  const hasGestureRef = useRef(false);
+  const recordGesture = () => {
+    hasGestureRef.current = true;
+  };
+
+  const { lat, lng } = camera?.center ?? {};
+  const radiusM = camera?.radiusM;
+  useEffect(() => {
+    if (!isReady || lat === undefined || lng === undefined || radiusM === undefined) return;
+    hasGestureRef.current = false;
+    mapRef.current?.animateToRegion(toRegion({ center: { lat, lng }, radiusM }));
+  }, [isReady, lat, lng, radiusM]);
+
+  return (
+    <View className="flex-1" pointerEvents={isInteractive ? 'auto' : 'none'}>
+      <MapView
+        // Google Maps reads `userInterfaceStyle` only when it is created.
+        key={colorScheme}
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        accessibilityLabel={label}
+        userInterfaceStyle={colorScheme}
+        initialRegion={toRegion(camera ?? CITY_CAMERA)}
+        mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
+        pitchEnabled={false}
+        rotateEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setIsReady(true)}
+        onPanDrag={recordGesture}
+        onDoublePress={recordGesture}
+        onRegionChangeComplete={(region, { isGesture }) => {
+          if (isGesture || hasGestureRef.current) onUserMove?.(toCamera(region));
+          hasGestureRef.current = false;
+        }}
+        onPress={({ nativeEvent: { action, coordinate } }) => {
+          if (action !== 'marker-press') onPress?.(toCoordinates(coordinate));
+        }}
+      >
+        {circles.map((circle) => (
+          <Circle
+            key={circle.id}
+            center={toLatLng(circle.center)}
+            radius={circle.radiusM}
+            strokeWidth={1.5}
+            strokeColor={palette[circle.color]}
+            fillColor={palette[circle.color] + CIRCLE_FILL_ALPHA_HEX}
+          />
+        ))}
+        {polylines.map((polyline) => (
+          <Polyline
+            key={polyline.id}
+            coordinates={polyline.points.map(toLatLng)}
+            strokeWidth={polyline.isDashed ? 3 : 5}
+            strokeColor={palette[polyline.color]}
+            lineDashPattern={polyline.isDashed ? [4, 10] : undefined}
+          />
+        ))}
+        {markers.map((marker) => (
+          <Marker
+            key={getMarkerKey(marker)}
+            coordinate={toLatLng(marker)}
+            anchor={{ x: 0.5, y: 0.5 }}
+            zIndex={getMarkerZIndex(marker)}
+            tracksViewChanges={false}
+            accessibilityLabel={marker.label}
+            accessibilityRole={marker.onPress ? 'button' : 'image'}
+            onPress={() => marker.onPress?.()}
+          >
+            <MarkerView marker={marker} />
+          </Marker>
+        ))}
+      </MapView>
+    </View>
+  );
+}

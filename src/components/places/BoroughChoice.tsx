@@ -1,0 +1,48 @@
+import { getBoroughName, type BoroughId } from '../../../domain/boroughs';
+import type { PointLocation } from '../../../domain/place';
+import type { Resource } from '../../hooks/resource';
+import { commonText } from '../../i18n/common';
+import { placeText } from '../../i18n/places';
+import { Field } from '../form/Field';
+import { Button } from '../ui/Button';
+import { ErrorNotice, Notice } from '../ui/Notice';
+import { PillGroup } from '../ui/Pill';
+
+interface BoroughChoiceProps {
+  /** Where the pin is. Its data is null outside the service area. */
+  location: Resource<PointLocation | null>;
+  value: BoroughId;
+  onChange: (borough: BoroughId) => void;
+}
+
+/** Offers the boroughs at or beside a pin, or says why there are none. */
+export function BoroughChoice({ location, value, onChange }: BoroughChoiceProps) {
+  if (location.data === null) {
+    const { title, text } = placeText.outside;
+    return <Notice tone="warning" icon="map" title={title} text={text} />;
+  }
+
+  if (!location.data && location.error) {
+    return (
+      <ErrorNotice error={location.error}>
+        <Button
+          variant="secondary"
+          size="compact"
+          label={commonText.retry}
+          onPress={location.retry}
+        />
+      </ErrorNotice>
+    );
+  }
+
+  const label = placeText.address.borough;
+  const options = (location.data?.allowedBoroughs ?? [value]).map((borough) => ({
+    value: borough,
+    label: getBoroughName(borough),
+  }));
+  return (
+    <Field label={label}>
+      <PillGroup label={label} options={options} value={value} onChange={onChange} />
+    </Field>
+  );
+}

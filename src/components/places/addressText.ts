@@ -1,0 +1,25 @@
+import { addressLineSchema } from '../../../domain/fields';
+import { foldText, normalizeLine } from '../../../domain/text';
+import { describeIssue } from '../../i18n/validation';
+
+function splitWords(text: string): string[] {
+  return foldText(text).match(/[a-z0-9]+/g) ?? [];
+}
+
+/** Returns the message for an invalid address line, or undefined for a valid one. */
+export function validateAddressText(text: string): string | undefined {
+  return addressLineSchema.safeParse(text, { error: describeIssue }).error?.issues[0]?.message;
+}
+
+/**
+ * Returns `placeLabel` if it contains all that was typed, as when `narv` gave `Narvarte`.
+ * Otherwise returns `typedText`, which may hold a street, number or apartment that the label lacks.
+ */
+export function completeAddressText(typedText: string, placeLabel: string): string {
+  const labelWords = splitWords(placeLabel);
+  const isInLabel = (word: string) =>
+    labelWords.some((labelWord) =>
+      /\d/.test(word) || word.length === 1 ? labelWord === word : labelWord.startsWith(word),
+    );
+  return splitWords(typedText).every(isInLabel) ? placeLabel : normalizeLine(typedText);
+}
