@@ -1,5 +1,6 @@
 import type { searchActions } from '../../../domain/contract/search';
 import { AppError } from '../../../domain/errors';
+import type { Coordinates } from '../../../domain/geo';
 import { findScheduleError } from '../../../domain/schedule';
 import type { SearchCard } from '../../../domain/search/card';
 import { listNearbyPreviews, listPreviews } from '../../../domain/search/preview';
@@ -7,10 +8,16 @@ import { searchCards, type CareQuery } from '../../../domain/search/search';
 import { readBlockedUserIds } from '../chat/blocks';
 import type { ServerContext } from '../core/context';
 import type { Handlers } from '../core/handlers';
+import { locatePoint } from '../places/locate';
 import { readComparedCaregiver } from './comparison';
 import { readSearchCards } from './indexReader';
 
-function assertValidQuery({ clock }: ServerContext, { schedule }: CareQuery): void {
+function assertInServiceArea(location: Coordinates): void {
+  if (!locatePoint(location)) throw new AppError('outsideServiceArea');
+}
+
+function assertValidQuery({ clock }: ServerContext, { schedule, location }: CareQuery): void {
+  assertInServiceArea(location);
   const scheduleError = findScheduleError(schedule, clock.now());
   if (scheduleError) throw new AppError(scheduleError);
 }
@@ -35,6 +42,7 @@ export const searchHandlers: Handlers<typeof searchActions> = {
   },
 
   async 'search.listNearby'(context, { location }, owner) {
+    assertInServiceArea(location);
     return listNearbyPreviews(await readVisibleCards(context, owner.id), location);
   },
 
