@@ -1,3 +1,6 @@
+import { persistSlice } from '../persistence';
+import { bookingDraftSlice } from './draft';
+
 export function createBookingReducers() {
-  return {};
+  return { bookingDraft: persistSlice(bookingDraftSlice, { version: 1 }) };
 }
