@@ -28,9 +28,9 @@ service cloud.firestore {
       return hasAccount() && request.auth.uid in resource.data.participantIds;
     }
 
-    function hasAccessTime() {
-      return resource.data.accessEndsAt == null
-        || request.time.toMillis() < resource.data.accessEndsAt;
+    function hasCurrentAccess(data) {
+      return hasAccount() && request.auth.uid in data.participantIds
+        && (data.accessEndsAt == null || request.time.toMillis() < data.accessEndsAt);
     }
 
     // Lets a listener wait for a document that does not exist yet, or see one deleted.
@@ -97,9 +97,7 @@ service cloud.firestore {
     }
 
     match /careCards/{bookingId} {
-      allow get: if isMissingDocument()
-        || (isParticipant() && hasAccessTime())
-        || hasRole('operator');
+      allow get: if isMissingDocument() || hasCurrentAccess(resource.data) || hasRole('operator');
     }
 
     match /payments/{paymentId} {
@@ -115,9 +113,13 @@ service cloud.firestore {
     }
 
     match /trails/{bookingId} {
-      allow get: if isMissingDocument()
-        || (isParticipant() && hasAccessTime())
-        || hasRole('operator');
+      allow get: if isMissingDocument() || hasCurrentAccess(resource.data) || hasRole('operator');
+    }
+
+    // A booking's trail decides who may read its points.
+    match /locationPoints/{chunkId} {
+      allow list: if hasQueryLimit()
+        && (hasCurrentAccess(getData('trails', resource.data.bookingId)) || hasRole('operator'));
     }
 
     match /photos/{photoId} {
@@ -133,6 +135,10 @@ service cloud.firestore {
     match /incidents/{incidentId} {
       allow get: if hasRole('operator');
       allow list: if hasQueryLimit() && (isUser(resource.data.reporterId) || hasRole('operator'));
+    }
+
+    match /chatExcerpts/{incidentId} {
+      allow get: if hasRole('operator');
     }
 
     match /auditLog/{entryId} {
@@ -185,6 +191,106 @@ service cloud.firestore {
       allow list: if hasQueryLimit() && isUser(resource.data.ownerId);
       allow create, update: if hasRole('owner') && isValidFavorite(request.resource.data);
       allow delete: if isUser(favoriteId.split('_')[0]);
+    }
+
+    match /blocks/{blockId} {
+      function isValidBlock(block) {
+        return hasExactFields(block, ['blockerId', 'blockedId', 'userIds'])
+          && block.blockerId == request.auth.uid
+          && isUuid(block.blockedId) && block.blockedId != block.blockerId
+          && block.userIds == [block.blockerId, block.blockedId]
+          && blockId == block.blockerId + '_' + block.blockedId;
+      }
+
+      allow get, delete: if isUser(blockId.split('_')[0]);
+      allow create, update: if hasAccount() && isValidBlock(request.resource.data);
+    }
+
+    // Chat. The server writes threads, and a sender creates messages.
+
+    function isThreadMember(threadId) {
+      return hasAccount() && request.auth.uid in threadId.split('_');
+    }
+
+    match /threads/{threadId} {
+      allow get: if isThreadMember(threadId);
+      allow list: if hasQueryLimit() && isParticipant();
+    }
+
+    match /messages/{messageId} {
+      function isPixelCount(value) {
+        return value is int && value > 0 && value <= 10000;
+      }
+
+      function isValidPhoto(photo) {
+        return hasExactFields(photo, ['url', 'width', 'height'])
+          && isOwnPhotoUrl(photo.url) && isPixelCount(photo.width) && isPixelCount(photo.height);
+      }
+
+      function isValidDogCard(card) {
+        return hasExactFields(card, ['name', 'photoUrl', 'diet', 'medication', 'routine'])
+          && isText(card.name, 80)
+          && (card.photoUrl == null || isOwnPhotoUrl(card.photoUrl))
+          && isText(card.diet, 2000) && isText(card.medication, 2000) && isText(card.routine, 2000);
+      }
+
+      function hasValidContent(message) {
+        return message.dogCard != null
+          ? message.photo == null && message.body == '' && isValidDogCard(message.dogCard)
+          : (message.photo != null ? isValidPhoto(message.photo) : message.body.trim() != '');
+      }
+
+      function isValidMessage(message) {
+        return hasExactFields(message, [
+            'id', 'threadId', 'senderId', 'body', 'photo', 'dogCard', 'sentAt', 'readAt'
+          ])
+          && message.id == messageId && isUuid(messageId)
+          && message.senderId == request.auth.uid
+          && message.sentAt == request.time
+          && message.readAt == null
+          && isText(message.body, 4000)
+          && hasValidContent(message);
+      }
+
+      // The functions below repeat `findSendRefusal` in domain/chat/contact.ts, which names the
+      // cause of a refusal for the user.
+
+      function isDogInCare(thread) {
+        return thread.get('paidBookingIds', []).size() > 0
+          || request.time.toMillis() < thread.get('careEndsAt', 0);
+      }
+
+      function isActiveCaregiver(profile) {
+        return profile.verification == 'approved' && !profile.suspended;
+      }
+
+      function isBlocked(thread) {
+        return hasDocument('blocks', thread.ownerId + '_' + thread.caregiverId)
+          || hasDocument('blocks', thread.caregiverId + '_' + thread.ownerId);
+      }
+
+      function isAwaitingReply(thread) {
+        return !thread.get('hasBooking', false)
+          && thread.get(['activity', 'sentCounts', 'caregiver'], 0) == 0
+          && thread.get(['activity', 'sentCounts', 'owner'], 0) >= 20
+          && request.auth.uid == thread.ownerId;
+      }
+
+      // Only `chat.prepareMessage` and a booking request create a thread, and deleting either
+      // account deletes it.
+      function canSendTo(thread) {
+        return request.auth.uid in thread.participantIds
+          && (isDogInCare(thread) || (
+            !isAwaitingReply(thread)
+              && !isBlocked(thread)
+              && isActiveCaregiver(getData('caregiverProfiles', thread.caregiverId))
+          ));
+      }
+
+      allow list: if hasQueryLimit() && isThreadMember(resource.data.threadId);
+      allow create: if request.auth != null
+        && isValidMessage(request.resource.data)
+        && canSendTo(getData('threads', request.resource.data.threadId));
     }
   }
 }

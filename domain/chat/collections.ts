@@ -1,7 +1,11 @@
 import type { Block } from './block';
+import type { MessageDocument } from './message';
+import type { ChatExcerpt } from './report';
 import type { Thread } from './thread';
 
 export interface ChatCollections {
   threads: Thread;
+  messages: MessageDocument;
   blocks: Block;
+  chatExcerpts: ChatExcerpt;
 }

@@ -1,11 +1,40 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import type { Booking } from '../../../domain/booking';
+import { POST_SERVICE_ACCESS_MS, type Booking } from '../../../domain/booking';
+import { buildThreadId } from '../../../domain/chat/thread';
+import type { Instant } from '../../../domain/time';
 import type { ServerContext } from '../core/context';
+import { getDocumentRef } from '../core/firestore';
+
+function buildThreadChanges(booking: Booking, now: Instant) {
+  const { ownerId, caregiverId, participantIds, owner, caregiver } = booking;
+  switch (booking.status) {
+    case 'requested': {
+      const id = buildThreadId(booking);
+      return { id, ownerId, caregiverId, participantIds, owner, caregiver, hasBooking: true };
+    }
+    case 'paid':
+      return { paidBookingIds: FieldValue.arrayUnion(booking.id) };
+    case 'cancelled':
+      return { paidBookingIds: FieldValue.arrayRemove(booking.id) };
+    case 'completed':
+      return {
+        paidBookingIds: FieldValue.arrayRemove(booking.id),
+        // Counted from `now`, so that a backdated completion cannot shorten another booking's time.
+        careEndsAt: now + POST_SERVICE_ACCESS_MS,
+      };
+    default:
+      return null;
+  }
+}
 
 /** Called in the transaction that creates a booking or changes its status. Reads nothing. */
 export function syncThreadWithBooking(
-  _context: ServerContext,
-  _transaction: Transaction,
-  _booking: Booking,
-): void {}
+  { db, clock }: ServerContext,
+  transaction: Transaction,
+  booking: Booking,
+): void {
+  const changes = buildThreadChanges(booking, clock.now());
+  if (!changes) return;
+  transaction.set(getDocumentRef(db, 'threads', buildThreadId(booking)), changes, { merge: true });
+}

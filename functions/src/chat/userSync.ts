@@ -1,0 +1,49 @@
+import type { Firestore, Query } from 'firebase-admin/firestore';
+
+import type { Thread } from '../../../domain/chat/thread';
+import { findParty } from '../../../domain/party';
+import { toPublicIdentity, type User } from '../../../domain/user';
+import type { ServerContext } from '../core/context';
+import { getCollection, readPages } from '../core/firestore';
+
+function queryThreads(db: Firestore, userId: string): Query<Thread> {
+  return getCollection(db, 'threads').where('participantIds', 'array-contains', userId);
+}
+
+/** Copies a changed name or photo to the user's threads. */
+export async function syncThreadIdentities({ db }: ServerContext, user: User): Promise<void> {
+  for await (const page of readPages(queryThreads(db, user.id))) {
+    const batch = db.batch();
+    for (const thread of page) {
+      const party = findParty(thread.data(), user.id);
+      if (party) batch.update(thread.ref, party, toPublicIdentity(user));
+    }
+    await batch.commit();
+  }
+}
+
+async function deleteQueryResults<Data>(query: Query<Data>): Promise<void> {
+  for await (const page of readPages(query)) {
+    const batch = query.firestore.batch();
+    page.forEach(({ ref }) => batch.delete(ref));
+    await batch.commit();
+  }
+}
+
+/** Deletes a user's threads with all their messages, blocks and report excerpts. Safe to repeat. */
+export async function eraseChatData({ db }: ServerContext, userId: string): Promise<void> {
+  for await (const page of readPages(queryThreads(db, userId))) {
+    for (const thread of page) {
+      const messages = getCollection(db, 'messages').where('threadId', '==', thread.id);
+      // The thread outlasts its messages, so that a repeat after a crash still finds them.
+      await deleteQueryResults(messages);
+      await thread.ref.delete();
+      // Rules accepted messages until the thread was gone.
+      await deleteQueryResults(messages);
+    }
+  }
+  await deleteQueryResults(getCollection(db, 'blocks').where('userIds', 'array-contains', userId));
+  await deleteQueryResults(
+    getCollection(db, 'chatExcerpts').where('participantIds', 'array-contains', userId),
+  );
+}
