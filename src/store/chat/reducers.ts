@@ -1,3 +1,10 @@
+import { OUTBOX_PERSIST_OPTIONS, outboxSlice } from '../outbox/slice';
+import { persistSlice } from '../persistence';
+import { chatSlice } from './slice';
+
 export function createChatReducers() {
-  return {};
+  return {
+    chat: persistSlice(chatSlice, { version: 1 }),
+    outbox: persistSlice(outboxSlice, OUTBOX_PERSIST_OPTIONS),
+  };
 }
