@@ -10,9 +10,9 @@ import {
   type ComparedCaregiver,
 } from '../search/comparison';
 import { MAX_FAVORITE_COUNT } from '../search/favorite';
-import { MAX_RADIUS_KM } from '../search/match';
 import { SEARCH_SORTS } from '../search/order';
 import type { CaregiverPreview } from '../search/preview';
+import { MAX_RADIUS_KM } from '../search/radius';
 import type { SearchPage } from '../search/search';
 import type { ActionDefinitions } from './action';
 import { scheduleSchema } from './bookings';

@@ -23,10 +23,17 @@ export const NO_FILTERS: SearchFilters = {
 };
 
 const FILTER_NAMES = Object.keys(NO_FILTERS) as FilterName[];
+const TOGGLE_FILTERS = ['noDogsAtHome', 'outdoorSpace', 'noChildren', 'givesMedication'] as const;
+/** These read the reviewed home, which a walker may not have. */
+const STAY_ONLY_FILTERS: FilterName[] = ['outdoorSpace', 'noChildren'];
 
-/** A walker may have no reviewed home, so the filters that read one do not apply to walks. */
+/** Lists the on/off filters that apply to `service`. */
+export function listToggleFilters(service: Service) {
+  return TOGGLE_FILTERS.filter((name) => isStay(service) || !STAY_ONLY_FILTERS.includes(name));
+}
+
 export function getApplicableFilters(filters: SearchFilters, service: Service): SearchFilters {
-  return isStay(service) ? filters : { ...filters, outdoorSpace: false, noChildren: false };
+  return isStay(service) ? filters : clearFilters(filters, STAY_ONLY_FILTERS);
 }
 
 export function listActiveFilters(filters: SearchFilters): FilterName[] {

@@ -3,10 +3,6 @@ import type { Cents } from '../money';
 import { matchOffer, type CareRequest } from '../offer';
 import type { CaregiverSummary, SearchCard } from './card';
 
-export const RADIUS_OPTIONS_KM = [5, 10, 15] as const;
-export const DEFAULT_RADIUS_KM = 5;
-export const MAX_RADIUS_KM = 15;
-
 const DISTANCE_STEP_M = 100;
 
 /** A caregiver who can take the searched booking. */

@@ -4,8 +4,9 @@ import { calculateDistanceM, type Coordinates } from '../geo';
 import { calculatePrice } from '../price';
 import { SERVICES, type Service } from '../schedule';
 import type { SearchCard } from './card';
-import { MAX_RADIUS_KM, roundDistanceM, type SearchResult } from './match';
+import { roundDistanceM, type SearchResult } from './match';
 import { getComparator } from './order';
+import { MAX_RADIUS_KM } from './radius';
 
 const NEARBY_COUNT = 10;
 

@@ -12,8 +12,9 @@ import {
   type FilterName,
   type SearchFilters,
 } from './filters';
-import { matchCards, RADIUS_OPTIONS_KM, type SearchResult } from './match';
+import { matchCards, type SearchResult } from './match';
 import { getComparator, toSortKey, type SearchSort, type SortKey } from './order';
+import { RADIUS_OPTIONS_KM } from './radius';
 
 /** What care is needed, for which dogs, and where. */
 export interface CareQuery {
