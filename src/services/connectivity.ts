@@ -26,6 +26,10 @@ export function subscribeToConnectivity(onChange: (isOnline: boolean) => void): 
   return onlineManager.subscribe(onChange);
 }
 
+export function isForeground(): boolean {
+  return AppState.currentState === 'active';
+}
+
 export function subscribeToForeground(onChange: (isForeground: boolean) => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => onChange(state === 'active'));
   return () => subscription.remove();

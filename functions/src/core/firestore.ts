@@ -83,3 +83,12 @@ export async function sweepQuery<Data>(
     }
   }
 }
+
+/** Deletes every result of `query`, a page at a time. */
+export async function deleteQueryResults<Data>(query: Query<Data>): Promise<void> {
+  for await (const page of readPages(query)) {
+    const batch = query.firestore.batch();
+    page.forEach((document) => batch.delete(document.ref));
+    await batch.commit();
+  }
+}

@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import { usePalette, type ColorToken } from '../../theme/theme';
 
 const VARIANT_CLASSES = {
+  display: 'font-heavy text-4xl leading-[48px]',
   title: 'font-heavy text-2xl',
   heading: 'font-heavy text-lg',
   body: 'font-regular text-base',
