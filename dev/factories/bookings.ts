@@ -34,7 +34,10 @@ export function buildSchedule(service: Service, startAt: Instant, units: number)
   return { service, startAt, endAt: startAt + units * UNIT_DURATIONS_MS[service] };
 }
 
-export async function readBooking(server: LocalServer, bookingId: string): Promise<Booking> {
+export async function readBooking(
+  server: Pick<LocalServer, 'context'>,
+  bookingId: string,
+): Promise<Booking> {
   const booking = await readDocument(server.context.db, 'bookings', bookingId);
   if (!booking) throw new Error(`No booking exists for bookingId=${bookingId}`);
   return booking;
@@ -42,7 +45,7 @@ export async function readBooking(server: LocalServer, bookingId: string): Promi
 
 /** Requests a booking and takes it through the real actions until it has `status`. */
 export async function createBooking(
-  server: LocalServer,
+  server: Pick<LocalServer, 'context'>,
   options: BookingOptions,
 ): Promise<Booking> {
   const { owner, caregiver, status = 'requested' } = options;
