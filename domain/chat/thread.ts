@@ -57,3 +57,12 @@ export function parseThreadId(threadId: string): PartyIds | null {
 export function listUnreadMessages(thread: Thread | null, party: Party): MessageReference[] {
   return thread?.activity?.unread[party] ?? [];
 }
+
+/** `userId` must be a participant. */
+export function getThreadParty({ ownerId }: PartyIds, userId: string): Party {
+  return userId === ownerId ? 'owner' : 'caregiver';
+}
+
+export function getCounterpart(thread: Thread, userId: string): PublicIdentity {
+  return userId === thread.ownerId ? thread.caregiver : thread.owner;
+}

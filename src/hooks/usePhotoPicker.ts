@@ -2,31 +2,37 @@ import { commonText } from '../i18n/common';
 import { requireMediaStore } from '../services/media';
 import {
   launchPhotoPicker,
-  preparePhoto,
+  preparePhotos,
   type PhotoSource,
   type PreparedPhoto,
 } from '../services/photoPicker';
+import { photoTargetChanged, type PhotoTarget } from '../store/chat/slice';
+import { savePhotoTarget } from '../store/chat/thunks';
+import { useAppDispatch } from '../store/hooks';
 import { useToast } from './useToast';
 
-/** Returns a function that picks and prepares photos. A refused file gets a toast and is skipped. */
-export function usePhotoPicker() {
+/**
+ * Returns a function that picks and prepares photos. A refused file gets a toast and is skipped.
+ * With a `target`, the photos reach it even if Android ends the app while the picker is open.
+ */
+export function usePhotoPicker(target: PhotoTarget | null = null) {
+  const dispatch = useAppDispatch();
   const { showToast, showError } = useToast();
 
   return async function pickPhotos(source: PhotoSource, limit = 1): Promise<PreparedPhoto[]> {
-    const photos: PreparedPhoto[] = [];
     try {
       requireMediaStore();
-      const assets = await launchPhotoPicker(source, limit);
-      if (assets.length > limit)
+      dispatch(savePhotoTarget(target));
+      const pickedPhotos = await launchPhotoPicker(source, limit);
+      if (pickedPhotos.length > limit) {
         showToast({ text: commonText.photo.tooMany(limit), tone: 'danger' });
-
-      // One at a time, because a decoded camera photo takes about 50 MB.
-      for (const asset of assets.slice(0, limit)) {
-        await preparePhoto(asset).then((photo) => photos.push(photo), showError);
       }
+      return await preparePhotos(pickedPhotos.slice(0, limit), showError);
     } catch (error) {
       showError(error);
+      return [];
+    } finally {
+      dispatch(photoTargetChanged(null));
     }
-    return photos;
   };
 }

@@ -1,3 +1,9 @@
+import { countUnreadMessages } from '../../../domain/chat/inbox';
+import { useUserId } from '../useCurrentUser';
+import { useInbox } from './useInbox';
+
 export function useUnreadCount(): number {
-  return 0;
+  const userId = useUserId();
+  const threads = useInbox().data ?? [];
+  return threads.reduce((count, thread) => count + countUnreadMessages(thread, userId), 0);
 }

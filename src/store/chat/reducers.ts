@@ -4,7 +4,7 @@ import { chatSlice } from './slice';
 
 export function createChatReducers() {
   return {
-    chat: persistSlice(chatSlice, { version: 1 }),
+    chat: persistSlice(chatSlice, { version: 1, blacklist: ['attachments'] }),
     outbox: persistSlice(outboxSlice, OUTBOX_PERSIST_OPTIONS),
   };
 }

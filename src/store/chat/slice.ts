@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { PublicIdentity } from '../../../domain/party';
+import type { PreparedPhoto } from '../../services/photoPicker';
 import { sessionEnded } from '../session';
 
 const MAX_SAVED_COUNTERPARTS = 50;
@@ -11,12 +12,19 @@ export type PhotoTarget = { threadId: string } | { bookingId: string };
 interface ChatState {
   /** Unsent text, by thread id. */
   drafts: Record<string, string>;
+  /** Picked photos that have not been sent, by thread id. Not persisted: the files are temporary. */
+  attachments: Record<string, PreparedPhoto[]>;
   /** By thread id, for threads that do not exist on the server yet. */
   counterparts: Record<string, PublicIdentity>;
   photoTarget: PhotoTarget | null;
 }
 
-const initialState: ChatState = { drafts: {}, counterparts: {}, photoTarget: null };
+const initialState: ChatState = {
+  drafts: {},
+  attachments: {},
+  counterparts: {},
+  photoTarget: null,
+};
 
 export const chatSlice = createSlice({
   name: 'chat',
@@ -25,6 +33,25 @@ export const chatSlice = createSlice({
     draftChanged(state, { payload }: PayloadAction<{ threadId: string; text: string }>) {
       if (payload.text) state.drafts[payload.threadId] = payload.text;
       else delete state.drafts[payload.threadId];
+    },
+    /** Adds `text` on a new line, so that nothing already typed is replaced. */
+    draftExtended(state, { payload }: PayloadAction<{ threadId: string; text: string }>) {
+      const { threadId, text } = payload;
+      state.drafts[threadId] = [state.drafts[threadId], text].filter(Boolean).join('\n');
+    },
+    photosAttached(
+      state,
+      { payload }: PayloadAction<{ threadId: string; photos: PreparedPhoto[] }>,
+    ) {
+      const { threadId, photos } = payload;
+      state.attachments[threadId] = [...(state.attachments[threadId] ?? []), ...photos];
+    },
+    photoDetached(state, { payload }: PayloadAction<{ threadId: string; index: number }>) {
+      state.attachments[payload.threadId]?.splice(payload.index, 1);
+    },
+    composerCleared(state, { payload: threadId }: PayloadAction<string>) {
+      delete state.drafts[threadId];
+      delete state.attachments[threadId];
     },
     counterpartSaved(
       state,
@@ -42,4 +69,12 @@ export const chatSlice = createSlice({
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
 });
 
-export const { draftChanged, counterpartSaved, photoTargetChanged } = chatSlice.actions;
+export const {
+  draftChanged,
+  draftExtended,
+  photosAttached,
+  photoDetached,
+  composerCleared,
+  counterpartSaved,
+  photoTargetChanged,
+} = chatSlice.actions;

@@ -6,8 +6,9 @@ import type { Instant } from '../../../domain/time';
 import type { MediaFile } from '../../ports/mediaStore';
 import type { ServicePayload } from '../../services/tracking/servicePayloads';
 
-export interface MessagePayload extends Omit<OutgoingMessage, 'id' | 'photo'> {
+interface MessagePayload {
   kind: 'message';
+  message: Omit<OutgoingMessage, 'id' | 'photo'>;
 }
 
 export type OutboxPayload = MessagePayload | ServicePayload;

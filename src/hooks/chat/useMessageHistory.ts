@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { mergeLatestPage, mergeOlderPage } from '../../../domain/chat/history';
+import { createLatestMessagesSource, fetchOlderMessages } from '../../services/chat/messages';
+import { useListener } from '../useListener';
+
+/** A thread's latest page, kept current, joined to the older pages that have been loaded. */
+export function useMessageHistory(threadId: string) {
+  const { data: latestPage, ...listener } = useListener(createLatestMessagesSource(threadId));
+  const [history, setHistory] = useState(latestPage);
+  const [mergedPage, setMergedPage] = useState(latestPage);
+
+  if (latestPage !== mergedPage) {
+    setMergedPage(latestPage);
+    setHistory(history && latestPage ? mergeLatestPage(history, latestPage) : latestPage);
+  }
+
+  const olderPage = useMutation({
+    mutationFn: fetchOlderMessages,
+    onSuccess: (page, cursor) =>
+      setHistory((current) => current && mergeOlderPage(current, page, cursor.id)),
+  });
+
+  function loadOlder(): void {
+    const oldestMessage = history?.messages[0];
+    if (oldestMessage && history.hasOlder && !olderPage.isPending) olderPage.mutate(oldestMessage);
+  }
+
+  return {
+    ...listener,
+    data: history,
+    loadOlder,
+    isLoadingOlder: olderPage.isPending,
+    olderError: olderPage.error,
+  };
+}

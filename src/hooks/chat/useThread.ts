@@ -1,0 +1,41 @@
+import { buildThreadId, type Thread } from '../../../domain/chat/thread';
+import {
+  getOtherParty,
+  type Party,
+  type PartyIds,
+  type PublicIdentity,
+} from '../../../domain/party';
+import { createDocumentSource } from '../../services/listeners';
+import { useAppSelector } from '../../store/hooks';
+import { useActionQuery } from '../useActionQuery';
+import { useListener } from '../useListener';
+import { useInbox } from './useInbox';
+
+interface ThreadState {
+  /** Null if the pair has no thread, or none is known on this device. */
+  thread: Thread | null;
+  /** True once `thread` has come from the server. */
+  isSynced: boolean;
+  counterpart: PublicIdentity | undefined;
+}
+
+export function useThread(partyIds: PartyIds, party: Party): ThreadState {
+  const threadId = buildThreadId(partyIds);
+  // The inbox's saved copy is kept current all session, so the thread needs none of its own.
+  const { data } = useListener({ ...createDocumentSource('threads', threadId), cacheKey: null });
+  const inboxThread = useInbox().data?.find(({ id }) => id === threadId) ?? null;
+  const thread = data === undefined ? inboxThread : data;
+
+  const savedCounterpart = useAppSelector((state) => state.chat.counterparts[threadId]);
+  const isNewFromLink = data === null && !savedCounterpart && party === 'owner';
+  const profile = useActionQuery(
+    'caregivers.getPublicProfile',
+    isNewFromLink ? { caregiverId: partyIds.caregiverId } : null,
+  );
+
+  return {
+    thread,
+    isSynced: data !== undefined,
+    counterpart: thread?.[getOtherParty(party)] ?? savedCounterpart ?? profile.data?.profile,
+  };
+}
