@@ -31,3 +31,10 @@ export function resolveMediaUrl(url: string): { uri: string; isPrivate: boolean 
   if (!location) return null;
   return { uri: mediaStore.getDownloadUri(url), isPrivate: location.directory === 'private' };
 }
+
+/** Best effort: a file that is left behind is removed with the account. */
+export function discardMedia(url: string): void {
+  getConfiguration()
+    .mediaStore?.remove(url)
+    .catch(() => {});
+}
