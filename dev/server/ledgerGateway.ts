@@ -27,11 +27,20 @@ function buildProviderRef(prefix: string, idempotencyKey: string): string {
 
 /** A payment gateway that moves no money and records each movement by idempotency key. */
 export function createLedgerGateway(ledger: RecordStore<LedgerEntry>): PaymentGateway {
-  async function recordOnce(entry: LedgerEntry): Promise<LedgerEntry> {
+  let previousWrite: Promise<unknown> = Promise.resolve();
+
+  async function writeIfAbsent(entry: LedgerEntry): Promise<LedgerEntry> {
     const existingEntry = await ledger.get(entry.idempotencyKey);
     if (existingEntry) return existingEntry;
     await ledger.set(entry.idempotencyKey, entry);
     return entry;
+  }
+
+  /** Writes run in turn, so that simultaneous calls with one key agree on the result. */
+  function recordOnce(entry: LedgerEntry): Promise<LedgerEntry> {
+    const write = previousWrite.then(() => writeIfAbsent(entry));
+    previousWrite = write.catch(() => null);
+    return write;
   }
 
   return {

@@ -1,4 +1,9 @@
-import type { adminBookingActions } from '../../../domain/contract/adminBookings';
+import { BOOKING_STATUSES, type Booking } from '../../../domain/booking';
+import type { ParsedInput } from '../../../domain/contract';
+import {
+  BOOKING_COUNT_LIMIT,
+  type adminBookingActions,
+} from '../../../domain/contract/adminBookings';
 import { AppError } from '../../../domain/errors';
 import { getRefundableCents } from '../../../domain/refunds';
 import { hasAppliedTransition } from '../../../domain/transitions';
@@ -7,6 +12,7 @@ import { runBookingCommand } from '../bookings/commands';
 import { closeIncident } from '../bookings/incidents';
 import { readBooking } from '../bookings/store';
 import { loadDocument, runUnitOfWork, type UnitOfWork } from '../bookings/unitOfWork';
+import { getCollection } from '../core/firestore';
 import type { Handler, Handlers } from '../core/handlers';
 import {
   buildRefundId,
@@ -20,14 +26,34 @@ function auditChange(unit: UnitOfWork, change: AuditedChange): void {
   unit.deferWrite(() => writeAuditEntry(unit.context, unit.transaction, change));
 }
 
+const countBookings: Handler<'admin.countBookings'> = async ({ db }) => {
+  const entries = BOOKING_STATUSES.map(async (status) => {
+    const query = getCollection(db, 'bookings').where('status', '==', status);
+    const snapshot = await query.limit(BOOKING_COUNT_LIMIT).count().get();
+    return [status, snapshot.data().count];
+  });
+  return Object.fromEntries(await Promise.all(entries));
+};
+
+/** A second cancellation succeeds only if the first one refunded what it asks for. */
+async function isRepeatedCancellation(
+  unit: UnitOfWork,
+  booking: Booking,
+  { refundCents }: ParsedInput<'admin.cancelBooking'>,
+): Promise<boolean> {
+  if (!hasAppliedTransition(booking, 'cancel', 'operator')) return false;
+  if (refundCents === null) return getRefundableCents(booking) === 0;
+
+  const payment = booking.paymentId ? await loadCapturedPayment(unit, booking) : null;
+  const refund = payment?.refunds.find(({ cause }) => cause === 'cancellation');
+  return (refund?.amountCents ?? 0) === refundCents;
+}
+
 const cancelAsOperator: Handler<'admin.cancelBooking'> = async (context, input, operator) =>
   runBookingCommand(context, await readBooking(context, input.bookingId), async (unit, booking) => {
-    const { reason } = input;
-    const isRepeat =
-      hasAppliedTransition(booking, 'cancel', 'operator') &&
-      booking.events.at(-1)?.reason === reason;
-    if (isRepeat) return;
+    if (await isRepeatedCancellation(unit, booking, input)) return;
 
+    const { reason } = input;
     const amountCents = input.refundCents ?? getRefundableCents(booking);
     const transition = { name: 'cancel', actor: 'operator', reason } as const;
     await refundCancellation(unit, await applyTransition(unit, booking, transition), amountCents);
@@ -67,6 +93,7 @@ const resolveIncident: Handler<'admin.closeIncident'> = (context, input, operato
   });
 
 export const adminBookingHandlers: Handlers<typeof adminBookingActions> = {
+  'admin.countBookings': countBookings,
   'admin.cancelBooking': cancelAsOperator,
   'admin.refundBooking': refundAsOperator,
   'admin.closeIncident': resolveIncident,

@@ -40,7 +40,7 @@ function buildEventMessage(booking: Booking, { status, actor }: BookingEvent): M
       };
     }
     case 'paid':
-      return { title: 'Reserva confirmada', body: `${name} pagó ${service}.` };
+      return { title: 'Reserva confirmada', body: `Recibimos el pago por ${service}.` };
     case 'active':
       return { title: 'Servicio en curso', body: `${name} inició ${service}. Síguelo en vivo.` };
     case 'completed':
@@ -59,11 +59,11 @@ function notifyParty(unit: UnitOfWork, booking: Booking, party: Party, message: 
   unit.runAfterCommit(() => notifyUser(unit.context, getPartyId(booking, party), notification));
 }
 
-/** Notifies each party who did not cause `event`. */
+/** Skips the party who caused `event`, except for a payment, which the sweep may confirm later. */
 export function notifyOfEvent(unit: UnitOfWork, booking: Booking, event: BookingEvent): void {
-  for (const party of PARTIES) {
-    if (party !== event.actor) notifyParty(unit, booking, party, buildEventMessage(booking, event));
-  }
+  const message = buildEventMessage(booking, event);
+  const recipients = PARTIES.filter((party) => party !== event.actor || event.status === 'paid');
+  for (const party of recipients) notifyParty(unit, booking, party, message);
 }
 
 export function notifyOfRefund(unit: UnitOfWork, booking: Booking, amountCents: Cents): void {

@@ -12,7 +12,7 @@ import type { Price } from '../../../domain/price';
 import { findScheduleError, isStay, type Schedule } from '../../../domain/schedule';
 import { getHomeAddress, type User } from '../../../domain/user';
 import { readCaregiver } from '../caregivers/store';
-import { readBlockedUserIds } from '../chat/blocks';
+import { isPairBlocked } from '../chat/blocks';
 import type { ServerContext } from '../core/context';
 import { readDocument } from '../core/firestore';
 
@@ -55,12 +55,12 @@ export async function buildQuote(
   const scheduleError = findScheduleError(schedule, clock.now());
   if (scheduleError) throw new AppError(scheduleError);
 
-  const [caregiver, blockedUserIds, dogs] = await Promise.all([
+  const [caregiver, isBlocked, dogs] = await Promise.all([
     readCaregiver(db, caregiverId, transaction),
-    readBlockedUserIds(db, owner.id),
+    isPairBlocked(db, { ownerId: owner.id, caregiverId }, transaction),
     Promise.all(dogIds.map((dogId) => readDocument(db, 'dogs', dogId, transaction))),
   ]);
-  if (!caregiver || blockedUserIds.has(caregiverId)) throw new AppError('caregiverUnavailable');
+  if (!caregiver || isBlocked) throw new AppError('caregiverUnavailable');
   if (!dogs.every((dog) => isBookableDog(dog, owner))) throw new AppError('dogNotFound');
 
   const { displayName, photoUrl, borough, neighborhood, pin } = caregiver.profile;

@@ -1,0 +1,35 @@
+import { expect, test } from 'vitest';
+
+import { createDog } from '../../../dev/factories/users';
+import { collectOutcomes, createScenario } from '../../support/bookings';
+
+test('twenty simultaneous acceptances of the last place admit one', async () => {
+  const { server, owner, caregiver, createBooking, readDocument } = await createScenario({
+    services: { maxDogs: 1, homeCapacity: 1 },
+  });
+  const bookingIds = [];
+  for (let count = 0; count < 20; count++) {
+    const dog = await createDog(server, owner.id);
+    bookingIds.push(await createBooking('requested', { dogIds: [dog.id] }));
+  }
+
+  const outcomes = await collectOutcomes(
+    bookingIds.map((bookingId) => caregiver.call('bookings.accept', { bookingId })),
+  );
+
+  const { holds } = await readDocument('availability', caregiver.id);
+  expect(outcomes.toSorted()).toEqual([...Array(19).fill('noCapacity'), 'ok']);
+  expect(Object.keys(holds)).toEqual([bookingIds[outcomes.indexOf('ok')]]);
+});
+
+test('a double tap on Confirm creates one booking', async () => {
+  const { owner, buildRequest, readCollection } = await createScenario();
+  const request = buildRequest();
+
+  await Promise.all([
+    owner.call('bookings.request', request),
+    owner.call('bookings.request', request),
+  ]);
+
+  expect(await readCollection('bookings')).toMatchObject([{ events: [{ status: 'requested' }] }]);
+});
