@@ -1,14 +1,21 @@
 import { countPeakGuestDogs, type Hold } from './capacity';
-import { getBookableRates, type Availability, type Caregiver } from './caregiver';
+import {
+  getBookableRates,
+  isWalkerOnly,
+  type Availability,
+  type Caregiver,
+  type CaregiverProfile,
+} from './caregiver';
 import type { PublicCaregiver } from './contract/caregivers';
 import { AppError } from './errors';
 import { LIMITS } from './limits';
 import { isStay, listTouchedDays } from './schedule';
 import { addDays, getDayPeriod, type Day } from './time';
 
-export function getLastCalendarDay(today: Day): Day {
-  return addDays(today, LIMITS.calendarDays);
-}
+/** True is available, false is unavailable, and null is unmarked. */
+export type DayMark = boolean | null;
+
+const RUNNING_OUT_DAY_COUNT = 14;
 
 /** Returns every day that one of `holds` touches, pick-up days included. */
 export function getBookedDays(holds: readonly Hold[]): Set<Day> {
@@ -22,14 +29,27 @@ export function listMarkedDays({ days }: Availability, available: boolean, today
     .sort();
 }
 
+/** Returns the last available day if it is less than two weeks away, and null otherwise. */
+export function findRunningOutDay(availability: Availability, today: Day): Day | null {
+  const lastDay = listMarkedDays(availability, true, today).at(-1);
+  return lastDay && lastDay < addDays(today, RUNNING_OUT_DAY_COUNT) ? lastDay : null;
+}
+
+/** Returns the mark that a tap sets: it cycles through those that differ for this caregiver. */
+export function getNextDayMark(profile: CaregiverProfile, mark: DayMark): DayMark {
+  if (isWalkerOnly(profile)) return mark === false ? null : false;
+  if (mark === false && profile.offersWalks) return null;
+  return !mark;
+}
+
 /** Marks `days`, or clears their mark if `available` is null. Marks before `today` are dropped. */
 export function markDays(
   availability: Availability,
   days: readonly Day[],
-  available: boolean | null,
+  available: DayMark,
   today: Day,
 ): Availability {
-  const lastDay = getLastCalendarDay(today);
+  const lastDay = addDays(today, LIMITS.calendarDays);
   if (days.some((day) => day < today || day > lastDay)) throw new AppError('dayOutOfRange');
 
   // An unmarked day is closed for stays and open for walks.

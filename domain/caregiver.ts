@@ -82,16 +82,30 @@ export function isActiveCaregiver(profile: CaregiverProfile): boolean {
 
 /** Returns the rates of the services that are switched on. Stays also need a reviewed home. */
 export function getBookableRates(profile: CaregiverProfile, rates: RateTable): RateTable {
-  function pickRates(service: Service, isOffered: boolean): SizeRates | null {
-    return isOffered && (profile.home || !isStay(service)) ? rates[service] : null;
+  function pickRates(service: Service): SizeRates | null {
+    const isBookable = isServiceOffered(profile, service) && (profile.home || !isStay(service));
+    return isBookable ? rates[service] : null;
   }
   return {
-    boarding: pickRates('boarding', profile.offersBoarding),
-    daycare: pickRates('daycare', profile.offersDaycare),
-    walk: pickRates('walk', profile.offersWalks),
+    boarding: pickRates('boarding'),
+    daycare: pickRates('daycare'),
+    walk: pickRates('walk'),
   };
 }
 
 export function hasStayRates(rates: RateTable): boolean {
   return rates.boarding !== null || rates.daycare !== null;
+}
+
+export function isServiceOffered(profile: CaregiverProfile, service: Service): boolean {
+  const { offersBoarding: boarding, offersDaycare: daycare, offersWalks: walk } = profile;
+  return { boarding, daycare, walk }[service];
+}
+
+export function isOfferingStays(profile: CaregiverProfile): boolean {
+  return profile.offersBoarding || profile.offersDaycare;
+}
+
+export function isWalkerOnly(profile: CaregiverProfile): boolean {
+  return profile.offersWalks && !isOfferingStays(profile);
 }

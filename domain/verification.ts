@@ -64,7 +64,7 @@ export function listChangedFacts(approved: HomeFacts, draft: HomeFacts): (keyof 
 }
 
 /** Returns true if the draft home is complete and differs from the one that owners see. */
-export function hasUnreviewedHome({ profile, verification }: VerificationState): boolean {
+function hasUnreviewedHome({ profile, verification }: VerificationState): boolean {
   const draftHome = getDraftHome(verification);
   if (!draftHome) return false;
   if (!profile.home) return true;
@@ -124,11 +124,19 @@ export function moveHome(
   return editVerification(paused, { previousHome }, now);
 }
 
+export function canSubmitVerification(state: VerificationState): boolean {
+  const { verification } = state;
+  return (
+    hasIdentityPhotos(verification) &&
+    verification.status !== 'pending' &&
+    hasUnreviewedContent(state)
+  );
+}
+
 /** Returns `state` itself if it is already pending or there is nothing to review. */
 export function submitVerification(state: VerificationState, now: Instant): VerificationState {
   if (!hasIdentityPhotos(state.verification)) throw new AppError('identityPhotosMissing');
-  if (state.verification.status === 'pending' || !hasUnreviewedContent(state)) return state;
-  return startSubmission(state, now);
+  return canSubmitVerification(state) ? startSubmission(state, now) : state;
 }
 
 function assertPendingVersion(verification: Verification, submittedAt: Instant): void {

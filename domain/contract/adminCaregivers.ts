@@ -13,6 +13,9 @@ export interface CaregiverMatch {
 const decisionSchema = z.object({ caregiverId: idSchema, submittedAt: instantSchema });
 const suspensionSchema = z.object({ caregiverId: idSchema, reason: reasonSchema });
 
+/** `query` is the start of a full name, or a whole phone number. */
+export const caregiverQuerySchema = z.object({ query: nameSchema });
+
 export const adminCaregiverActions = {
   'admin.approveVerification': { access: 'operator', input: decisionSchema, output: z.void() },
   'admin.rejectVerification': {
@@ -22,10 +25,9 @@ export const adminCaregiverActions = {
   },
   'admin.suspendCaregiver': { access: 'operator', input: suspensionSchema, output: z.void() },
   'admin.reinstateCaregiver': { access: 'operator', input: suspensionSchema, output: z.void() },
-  /** `query` is the start of a full name, or a whole phone number. */
   'admin.findCaregivers': {
     access: 'operator',
-    input: z.object({ query: nameSchema }),
+    input: caregiverQuerySchema,
     output: z.custom<{ matches: CaregiverMatch[]; hasMore: boolean }>(),
   },
 } as const satisfies ActionDefinitions;

@@ -53,7 +53,7 @@ function removeDuplicates<Item>(items: Item[]): Item[] {
 
 export const bioSchema = z.object({ bio: noteSchema.min(1) });
 
-export const identitySchema = z.object({ idPhotoUrl: mediaUrlSchema, selfieUrl: mediaUrlSchema });
+const identitySchema = z.object({ idPhotoUrl: mediaUrlSchema, selfieUrl: mediaUrlSchema });
 
 export const rateCentsSchema = z
   .int()
@@ -82,6 +82,8 @@ export const servicesSchema = z
     }
   });
 
+export const MAX_HOURS_ALONE = 12;
+
 export const homeSchema = z.object({
   facts: z.object({
     type: z.enum(HOME_TYPES),
@@ -89,7 +91,7 @@ export const homeSchema = z.object({
     hasChildren: z.boolean(),
     otherPets: buildLineSchema(LIMITS.nameLength),
     sleepingArea: z.enum(SLEEPING_AREAS),
-    maxHoursAlone: z.int().min(0).max(12),
+    maxHoursAlone: z.int().min(0).max(MAX_HOURS_ALONE),
   }),
   photoUrls: z
     .array(mediaUrlSchema)

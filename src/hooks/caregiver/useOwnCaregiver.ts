@@ -8,10 +8,12 @@ type CaregiverCollection = 'caregiverProfiles' | 'rates' | 'availability' | 'ver
 
 function useOwnDocument<Name extends CaregiverCollection>(name: Name) {
   const { id, roles } = useCurrentUser();
-  return useListener(roles.includes('caregiver') ? createDocumentSource(name, id) : null);
+  const isCaregiver = roles.includes('caregiver');
+  const resource = useListener(isCaregiver ? createDocumentSource(name, id) : null);
+  return isCaregiver ? resource : { ...resource, data: null };
 }
 
-/** Has no data for a user who is not a caregiver. */
+/** The data is null for a user who is not a caregiver. */
 export function useOwnCaregiverProfile() {
   return useOwnDocument('caregiverProfiles');
 }
