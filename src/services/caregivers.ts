@@ -1,6 +1,7 @@
 import { limit, orderBy, where } from 'firebase/firestore';
 
 import type { CollectionName } from '../../domain/collections';
+import { createBookingListSource } from './bookings';
 import { createDocumentSource, createQuerySource, type ListenerSource } from './listeners';
 
 export const OPERATOR_LIST_LIMIT = 50;
@@ -31,4 +32,8 @@ export function createSuspendedCaregiversSource() {
       limit(OPERATOR_LIST_LIMIT),
     ]),
   );
+}
+
+export function createCaregiverOpenBookingsSource(userId: string) {
+  return disableCache(createBookingListSource({ scope: 'open', party: 'caregiver', userId }));
 }

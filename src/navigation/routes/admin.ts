@@ -1,1 +1,3 @@
-export const adminRoutes = {};
+import { adminCaregiverRoutes } from './adminCaregiver';
+
+export const adminRoutes = { ...adminCaregiverRoutes };

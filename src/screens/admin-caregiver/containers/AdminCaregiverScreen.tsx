@@ -1,0 +1,46 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+
+import { VerifiedChecks } from '../../../components/caregiver/VerifiedChecks';
+import { LinkRow } from '../../../components/ui/LinkRow';
+import { Notice } from '../../../components/ui/Notice';
+import { Page } from '../../../components/ui/Page';
+import { ResourceView } from '../../../components/ui/ResourceView';
+import { adminCaregiverText as text } from '../../../i18n/adminCaregivers';
+import { ContactCard } from '../components/ContactCard';
+import { OpenBookings } from './OpenBookings';
+import { SuspensionButton } from './SuspensionButton';
+import { useCaregiverRecord } from './useCaregiverRecord';
+
+export function AdminCaregiverScreen({ route }: StaticScreenProps<{ caregiverId: string }>) {
+  const { caregiverId } = route.params;
+  const navigation = useNavigation();
+  const record = useCaregiverRecord(caregiverId);
+
+  return (
+    <Page
+      title={text.title}
+      footer={record.data && <SuspensionButton profile={record.data.profile} />}
+    >
+      <ResourceView resource={record}>
+        {({ user, profile, verification }) => (
+          <>
+            <ContactCard user={user} profile={profile} />
+            {verification.status === 'pending' && (
+              <LinkRow
+                tone="warning"
+                icon="hourglass"
+                title={text.pendingTitle}
+                onPress={() => navigation.navigate('AdminVerification', { caregiverId })}
+              />
+            )}
+            {verification.rejectReason !== null && (
+              <Notice tone="warning" title={text.rejectReason} text={verification.rejectReason} />
+            )}
+            <OpenBookings profile={profile} />
+            {profile.verifiedAt !== null && <VerifiedChecks profile={profile} />}
+          </>
+        )}
+      </ResourceView>
+    </Page>
+  );
+}
