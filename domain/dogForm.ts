@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { DOG_SIZES } from './dog';
+import { DOG_SIZES, type Dog } from './dog';
 import {
   buildFieldIssue,
   buildLineSchema,
@@ -94,3 +94,11 @@ export function buildDogFormSchema(today: Day) {
 type DogFormSchema = ReturnType<typeof buildDogFormSchema>;
 export type DogFormInput = z.input<DogFormSchema>;
 export type DogFormOutput = z.output<DogFormSchema>;
+
+/** Saving only these keeps what another device has changed in the other fields meanwhile. */
+export function pickChangedFields(dog: Dog, values: DogFormOutput): Partial<DogFormOutput> {
+  const changedEntries = Object.entries(values).filter(
+    ([fieldName, value]) => value !== dog[fieldName as keyof DogFormOutput],
+  );
+  return Object.fromEntries(changedEntries);
+}

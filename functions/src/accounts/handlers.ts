@@ -1,5 +1,6 @@
 import type { accountActions } from '../../../domain/contract/accounts';
 import type { Handler, Handlers } from '../core/handlers';
+import { deleteAccount, listDeletionBlockers } from './deletion';
 import { addRole, createProfile, updateProfile } from './profile';
 import { requestCode } from './requestCode';
 import { verifyCode } from './verifyCode';
@@ -12,11 +13,13 @@ const getCapabilities: Handler<'accounts.getCapabilities'> = async (context) => 
   notifications: context.notifier !== null,
 });
 
-export const accountHandlers = {
+export const accountHandlers: Handlers<typeof accountActions> = {
   'accounts.getCapabilities': getCapabilities,
   'accounts.requestCode': requestCode,
   'accounts.verifyCode': verifyCode,
   'accounts.createProfile': createProfile,
   'accounts.updateProfile': updateProfile,
   'accounts.addRole': addRole,
-} as Handlers<typeof accountActions>;
+  'accounts.listDeletionBlockers': listDeletionBlockers,
+  'accounts.deleteAccount': deleteAccount,
+};

@@ -5,6 +5,7 @@ import { AppError } from '../../../domain/errors';
 import { EMPTY_RATING } from '../../../domain/review';
 import type { User } from '../../../domain/user';
 import { applyUserChange, createCaregiverDocuments } from '../caregivers/userSync';
+import { syncThreadIdentities } from '../chat/userSync';
 import type { ServerContext } from '../core/context';
 import { getDocumentRef, readDocument, runTransaction } from '../core/firestore';
 import type { Handler } from '../core/handlers';
@@ -69,15 +70,16 @@ export const createProfile: Handler<'accounts.createProfile'> = (context, input,
     if (user.roles.includes('caregiver')) createCaregiverDocuments(context, transaction, user);
   });
 
-export const updateProfile: Handler<'accounts.updateProfile'> = (context, input, { id }) =>
-  runTransaction(context.db, async (transaction) => {
+export const updateProfile: Handler<'accounts.updateProfile'> = async (context, input, { id }) => {
+  const updatedUser = await runTransaction(context.db, async (transaction) => {
     const savedUser = await readUser(context, transaction, id);
     const user = { ...savedUser, ...buildProfileFields(context, id, input, savedUser) };
-    if (user.roles.includes('caregiver')) {
-      await applyUserChange(context, transaction, savedUser, user);
-    }
+    await applyUserChange(context, transaction, savedUser, user);
     transaction.set(getDocumentRef(context.db, 'users', id), user);
+    return user;
   });
+  await syncThreadIdentities(context, updatedUser);
+};
 
 export const addRole: Handler<'accounts.addRole'> = (context, { role }, { id }) =>
   runTransaction(context.db, async (transaction) => {

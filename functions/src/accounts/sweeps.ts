@@ -1,15 +1,17 @@
-import { sweepQuery } from '../core/firestore';
+import { deleteQueryResults } from '../core/firestore';
 import type { Sweep } from '../core/handlers';
+import { finishPendingDeletions } from './deletion';
 import { getQuotaShards } from './sendingQuota';
 import { getSignInRecords } from './signInRecord';
 
 const deleteExpiredSignInRecords: Sweep = ({ db, clock }) =>
-  sweepQuery(getSignInRecords(db).where('deleteAt', '<=', clock.now()), (_, ref) => ref.delete());
+  deleteQueryResults(getSignInRecords(db).where('deleteAt', '<=', clock.now()));
 
 const deleteExpiredQuotaShards: Sweep = ({ db, clock }) =>
-  sweepQuery(getQuotaShards(db).where('deleteAt', '<=', clock.now()), (_, ref) => ref.delete());
+  deleteQueryResults(getQuotaShards(db).where('deleteAt', '<=', clock.now()));
 
 export const accountSweeps: Record<string, Sweep> = {
   deleteExpiredSignInRecords,
   deleteExpiredQuotaShards,
+  finishPendingDeletions,
 };

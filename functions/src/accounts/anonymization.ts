@@ -1,0 +1,86 @@
+import type { DocumentData, Firestore, Query, UpdateData } from 'firebase-admin/firestore';
+
+import type { Booking, CareArea } from '../../../domain/booking';
+import { EMPTY_RATING } from '../../../domain/review';
+import { isStay } from '../../../domain/schedule';
+import { DELETED_IDENTITY } from '../../../domain/user';
+import { getCollection, readPages } from '../core/firestore';
+
+const ANONYMOUS_DOG_NAME = 'Perro';
+
+async function updateQueryResults<Data extends DocumentData>(
+  query: Query<Data, Data>,
+  changes: UpdateData<Data>,
+): Promise<void> {
+  for await (const page of readPages(query)) {
+    await Promise.all(page.map(({ ref }) => ref.update(changes)));
+  }
+}
+
+function eraseAuditReasons(db: Firestore, subjectId: string): Promise<void> {
+  const entries = getCollection(db, 'auditLog').where('subjectId', '==', subjectId);
+  return updateQueryResults(entries, { reason: null });
+}
+
+/** Keeps the borough, and rounds the pin to a tenth of a degree (about 10 km). */
+function anonymizeArea({ borough, pin }: CareArea): CareArea {
+  const roundedPin = { lat: Number(pin.lat.toFixed(1)), lng: Number(pin.lng.toFixed(1)) };
+  return { borough, neighborhood: null, pin: roundedPin };
+}
+
+function buildBookingChanges(booking: Booking, userId: string): Partial<Booking> {
+  const residentId = isStay(booking.service) ? booking.caregiverId : booking.ownerId;
+  const changes = {
+    events: booking.events.map((event) => ({ ...event, reason: null })),
+    ...(residentId === userId && { area: anonymizeArea(booking.area) }),
+  };
+  if (userId === booking.caregiverId) return { ...changes, caregiver: DELETED_IDENTITY };
+
+  const dogs = booking.dogs.map((dog) => ({ ...dog, name: ANONYMOUS_DOG_NAME, photoUrl: null }));
+  return { ...changes, dogs, owner: DELETED_IDENTITY, ownerRating: EMPTY_RATING };
+}
+
+async function anonymizeBookings(db: Firestore, userId: string): Promise<void> {
+  const bookings = getCollection(db, 'bookings').where('participantIds', 'array-contains', userId);
+  for await (const page of readPages(bookings)) {
+    await Promise.all(
+      page.map(async (booking) => {
+        await booking.ref.update(buildBookingChanges(booking.data(), userId));
+        await eraseAuditReasons(db, booking.id);
+      }),
+    );
+  }
+}
+
+async function anonymizeIncidents(db: Firestore, userId: string): Promise<void> {
+  const query = getCollection(db, 'incidents').where('participantIds', 'array-contains', userId);
+  for await (const page of readPages(query.where('status', '==', 'closed'))) {
+    await Promise.all(
+      page.map(async (incident) => {
+        await incident.ref.update({ description: '', resolution: null });
+        await eraseAuditReasons(db, incident.id);
+      }),
+    );
+  }
+}
+
+/**
+ * Removes `userId`'s identity from the records that outlive the account. Free text by either party
+ * or an operator is removed too, because it can name the person or the dog. Repeating it is safe.
+ */
+export async function anonymizeSharedRecords(db: Firestore, userId: string): Promise<void> {
+  const { displayName } = DELETED_IDENTITY;
+  const reviews = getCollection(db, 'reviews');
+  await Promise.all([
+    anonymizeBookings(db, userId),
+    anonymizeIncidents(db, userId),
+    updateQueryResults(reviews.where('authorId', '==', userId), {
+      authorName: displayName,
+      comment: null,
+    }),
+    updateQueryResults(reviews.where('targetId', '==', userId), { comment: null }),
+    updateQueryResults(getCollection(db, 'auditLog').where('operator.id', '==', userId), {
+      operator: { id: userId, displayName },
+    }),
+  ]);
+}
