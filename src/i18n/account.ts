@@ -39,6 +39,7 @@ export const accountText = {
       title: 'Mi perfil de cuidado',
       subtitle: 'Verificación, hogar, servicios y tarifas',
     },
+    ownerRating: { label: 'Tu calificación', hint: 'De quienes han cuidado a tus perros' },
     modeTitle: 'Usar Apapacho para',
     modes: { owner: 'Buscar cuidado', caregiver: 'Cuidar perros' } satisfies Record<Party, string>,
     addRole: {

@@ -11,15 +11,16 @@ function readLaunchPath(): string | null {
 
 // Read at startup, because the sign-in screens replace the browser's URL with their own.
 let launchPath = readLaunchPath();
+let onboardingPath: string | null = null;
 
 /** Returns the link that opened the app, until `clearLaunchPath` says it has been followed. */
 export function getLaunchPath(): string | null {
-  return launchPath;
+  return onboardingPath ?? launchPath;
 }
 
-/** Sets the screen that the main navigator opens on when it next mounts. */
-export function setLaunchPath(path: string): void {
-  launchPath = path;
+/** Sets the screen that follows profile setup. It takes precedence over the launch link. */
+export function setOnboardingPath(path: string | null): void {
+  onboardingPath = path;
 }
 
 export function clearLaunchPath(): void {

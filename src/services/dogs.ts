@@ -1,10 +1,10 @@
-import { limit, orderBy, setDoc, where } from 'firebase/firestore';
+import { limit, orderBy, setDoc, updateDoc, where } from 'firebase/firestore';
 
 import type { Dog } from '../../domain/dog';
 import { getDocumentRef, runFirestoreRequest } from './firestore';
 import { createQuerySource } from './listeners';
 
-const MAX_LISTED_DOGS = 50;
+export const MAX_LISTED_DOGS = 50;
 
 export function createDogsSource(ownerId: string) {
   return createQuerySource('dogs', ownerId, [
@@ -15,6 +15,11 @@ export function createDogsSource(ownerId: string) {
   ]);
 }
 
-export function saveDog(dog: Dog): Promise<void> {
+/** Repeating it with the same `dog.id` stores one dog. */
+export function createDog(dog: Dog): Promise<void> {
   return runFirestoreRequest(() => setDoc(getDocumentRef('dogs', dog.id), dog));
+}
+
+export function updateDog(dogId: string, changes: Partial<Dog>): Promise<void> {
+  return runFirestoreRequest(() => updateDoc(getDocumentRef('dogs', dogId), changes));
 }

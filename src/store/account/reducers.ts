@@ -1,3 +1,6 @@
+import { persistSlice } from '../persistence';
+import { signInSlice } from './signIn';
+
 export function createAccountReducers() {
-  return {};
+  return { signIn: persistSlice(signInSlice, { version: 1 }) };
 }

@@ -1,5 +1,50 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { SaveButton } from '../../../components/account/SaveButton';
 import { Page } from '../../../components/ui/Page';
+import { useUserId } from '../../../hooks/useCurrentUser';
+import { useDogs } from '../../../hooks/useDogs';
+import { useToast } from '../../../hooks/useToast';
+import { commonText } from '../../../i18n/common';
+import { dogsText } from '../../../i18n/dogs';
+import { createDog, MAX_LISTED_DOGS } from '../../../services/dogs';
+import { DogFields } from '../components/DogFields';
+import { useDogForm } from './useDogForm';
 
 export function NewDogScreen() {
-  return <Page title="Agregar perro" />;
+  const ownerId = useUserId();
+  const { showError } = useToast();
+  const { form, closeForm } = useDogForm(null);
+  // One id for every attempt, so that a retry after a lost reply adds no second dog.
+  const [id] = useState(() => randomUUID());
+  const otherDogs = useDogs().data?.filter((dog) => dog.id !== id) ?? [];
+
+  const creation = useMutation({
+    mutationFn: createDog,
+    onSuccess: (_, dog) => closeForm(dogsText.saved(dog.name)),
+    onError: showError,
+  });
+  const submitDog = form.handleSubmit((values) =>
+    creation.mutate({ ...values, id, ownerId, archived: false }),
+  );
+
+  return (
+    <Page
+      title={dogsText.add}
+      footer={
+        <SaveButton
+          label={commonText.save}
+          isLoading={creation.isPending}
+          disabledReason={
+            otherDogs.length >= MAX_LISTED_DOGS ? dogsText.limitReached(MAX_LISTED_DOGS) : null
+          }
+          onPress={submitDog}
+        />
+      }
+    >
+      <DogFields control={form.control} />
+    </Page>
+  );
 }

@@ -1,5 +1,66 @@
+import { shallowEqual } from 'react-redux';
+
+import type { ProfileValues } from '../../../../domain/contract/accounts';
+import { formatPhone } from '../../../../domain/phone';
+import { getHomeAddress } from '../../../../domain/user';
+import { isIdentityApproved } from '../../../../domain/verification';
+import { ProfileFields } from '../../../components/account/ProfileFields';
+import { SaveButton } from '../../../components/account/SaveButton';
 import { Page } from '../../../components/ui/Page';
+import { useCloseForm } from '../../../hooks/account/useCloseForm';
+import { useProfileForm } from '../../../hooks/account/useProfileForm';
+import { useOwnCaregiverProfile } from '../../../hooks/caregiver/useOwnCaregiver';
+import { useActionMutation } from '../../../hooks/useActionMutation';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { accountText } from '../../../i18n/account';
+import { commonText } from '../../../i18n/common';
+
+const text = accountText.edit;
 
 export function EditProfileScreen() {
-  return <Page title="Editar perfil" />;
+  const user = useCurrentUser();
+  const requestConfirmation = useConfirm();
+  const isCaregiver = user.roles.includes('caregiver');
+  const caregiverProfile = useOwnCaregiverProfile().data;
+  // Until the caregiver profile has loaded, a move may or may not pause hosting.
+  const mayBeHosting = isCaregiver && caregiverProfile?.home !== null;
+
+  const { form, showSaveError } = useProfileForm({
+    name: user.name,
+    phone: formatPhone(user.phone),
+    photoUrl: user.photoUrl,
+    home: getHomeAddress(user),
+  });
+
+  const closeForm = useCloseForm(form.formState.isDirty);
+  const updateProfile = useActionMutation('accounts.updateProfile', {
+    onSuccess: () => closeForm(text.saved),
+    onError: showSaveError,
+  });
+
+  async function saveProfile(profile: ProfileValues) {
+    const pausesHosting = mayBeHosting && !shallowEqual(profile.home, getHomeAddress(user));
+    if (pausesHosting && !(await requestConfirmation(text.moveConfirmation))) return;
+    updateProfile.mutate(profile);
+  }
+
+  return (
+    <Page
+      title={text.title}
+      footer={
+        <SaveButton
+          label={commonText.save}
+          isLoading={updateProfile.isPending}
+          onPress={form.handleSubmit(saveProfile)}
+        />
+      }
+    >
+      <ProfileFields
+        form={form}
+        isCaregiver={isCaregiver}
+        isNameLocked={caregiverProfile ? isIdentityApproved(caregiverProfile) : false}
+      />
+    </Page>
+  );
 }

@@ -1,5 +1,50 @@
+import { useEffect } from 'react';
+
+import { CAREGIVER_SETUP_PATH } from '../../../../domain/links';
+import { PARTIES } from '../../../../domain/party';
+import { ProfileFields } from '../../../components/account/ProfileFields';
+import { RoleChoiceField } from '../../../components/account/RoleChoiceField';
+import { SaveButton } from '../../../components/account/SaveButton';
+import { SignOutButton } from '../../../components/account/SignOutButton';
 import { Page } from '../../../components/ui/Page';
+import { useProfileForm } from '../../../hooks/account/useProfileForm';
+import { useActionMutation } from '../../../hooks/useActionMutation';
+import { accountText } from '../../../i18n/account';
+import { setOnboardingPath } from '../../../navigation/launchPath';
+import { useAppSelector } from '../../../store/hooks';
+
+const text = accountText.setup;
 
 export function ProfileSetupScreen() {
-  return <Page title="Tu perfil" />;
+  const roleChoice = useAppSelector((state) => state.signIn.roleChoice);
+  const roles = roleChoice === 'both' ? [...PARTIES] : [roleChoice];
+  const isCaregiver = roles.includes('caregiver');
+
+  const { form, showSaveError } = useProfileForm({ name: '', phone: '', photoUrl: null });
+  const createProfile = useActionMutation('accounts.createProfile', { onError: showSaveError });
+
+  // The main navigator reads the path as it replaces this screen, before the cleanup runs.
+  useEffect(() => {
+    if (isCaregiver) setOnboardingPath(CAREGIVER_SETUP_PATH);
+    return () => setOnboardingPath(null);
+  }, [isCaregiver]);
+
+  return (
+    <Page
+      title={text.title}
+      subtitle={text.subtitle}
+      showBack={false}
+      footer={
+        <SaveButton
+          label={text.submit}
+          isLoading={createProfile.isPending || createProfile.isSuccess}
+          onPress={form.handleSubmit((profile) => createProfile.mutate({ ...profile, roles }))}
+        />
+      }
+    >
+      <ProfileFields form={form} isCaregiver={isCaregiver} />
+      <RoleChoiceField />
+      <SignOutButton />
+    </Page>
+  );
 }

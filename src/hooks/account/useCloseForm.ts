@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useDiscardConfirmation } from '../useDiscardConfirmation';
+import { useToast } from '../useToast';
+
+/** Guards a form's unsaved changes, and returns the function that closes it after a save. */
+export function useCloseForm(hasUnsavedChanges: boolean) {
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const { allowLeaving } = useDiscardConfirmation(hasUnsavedChanges);
+
+  return function closeForm(successMessage: string): void {
+    showToast({ text: successMessage });
+    allowLeaving();
+    // The user may have left during a slow save.
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}

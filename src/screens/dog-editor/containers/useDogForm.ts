@@ -1,0 +1,45 @@
+import type { Dog } from '../../../../domain/dog';
+import {
+  buildDogFormSchema,
+  type DogFormInput,
+  type DogFormOutput,
+} from '../../../../domain/dogForm';
+import { toDay } from '../../../../domain/time';
+import { useCloseForm } from '../../../hooks/account/useCloseForm';
+import { useServerTime } from '../../../hooks/useServerTime';
+import { useZodForm } from '../../../hooks/useZodForm';
+import { formatDay } from '../../../i18n/format';
+
+// The size has no default, because it sets the price.
+const EMPTY_FORM: Omit<DogFormInput, 'size'> = {
+  name: '',
+  breed: '',
+  birthDate: '',
+  weightKg: '',
+  photoUrl: null,
+  medication: '',
+  diet: '',
+  routine: '',
+  vaccines: '',
+  temperament: '',
+  vet: '',
+  emergencyContact: '',
+};
+
+function toFormInput({ id, ownerId, archived, birthDate, weightKg, ...fields }: Dog): DogFormInput {
+  return {
+    ...fields,
+    birthDate: birthDate ? formatDay(birthDate, 'dd/MM/yyyy') : '',
+    weightKg: weightKg?.toString() ?? '',
+  };
+}
+
+/** The form of a saved `dog`, or of a new one if it is null. It guards unsaved changes. */
+export function useDogForm(dog: Dog | null) {
+  const today = toDay(useServerTime());
+  const form = useZodForm<DogFormInput, DogFormOutput>(
+    buildDogFormSchema(today),
+    dog ? toFormInput(dog) : EMPTY_FORM,
+  );
+  return { form, closeForm: useCloseForm(form.formState.isDirty) };
+}
