@@ -6,25 +6,24 @@ const WALKING_SPEED_MPS = 1.1;
 
 const DOOR: Coordinates = { lat: 19.4109, lng: -99.1714 };
 
-/** From a door on Avenida Ámsterdam, through Parque México, around Parque España and back. */
+/** From a door on Avenida Ámsterdam, around Parque México, and back through it. */
 const WAYPOINTS: Coordinates[] = [
-  { lat: 19.4106, lng: -99.1706 },
-  { lat: 19.4105, lng: -99.17 },
-  { lat: 19.4108, lng: -99.1694 },
-  { lat: 19.4114, lng: -99.1688 },
-  { lat: 19.4122, lng: -99.1684 },
-  { lat: 19.4131, lng: -99.1682 },
-  { lat: 19.4141, lng: -99.169 },
-  { lat: 19.415, lng: -99.1694 },
-  { lat: 19.4159, lng: -99.1703 },
-  { lat: 19.416, lng: -99.171 },
-  { lat: 19.4155, lng: -99.1717 },
-  { lat: 19.4145, lng: -99.1719 },
-  { lat: 19.4139, lng: -99.1716 },
-  { lat: 19.4131, lng: -99.1697 },
-  { lat: 19.4122, lng: -99.1696 },
-  { lat: 19.4116, lng: -99.1703 },
-  { lat: 19.4119, lng: -99.1711 },
+  { lat: 19.4105, lng: -99.1705 },
+  { lat: 19.4104, lng: -99.17 },
+  { lat: 19.4106, lng: -99.1694 },
+  { lat: 19.4109, lng: -99.169 },
+  { lat: 19.4121, lng: -99.1683 },
+  { lat: 19.4135, lng: -99.1679 },
+  { lat: 19.4142, lng: -99.1667 },
+  { lat: 19.4154, lng: -99.1671 },
+  { lat: 19.4157, lng: -99.1684 },
+  { lat: 19.4143, lng: -99.1701 },
+  { lat: 19.4138, lng: -99.1695 },
+  { lat: 19.4132, lng: -99.1688 },
+  { lat: 19.4123, lng: -99.169 },
+  { lat: 19.4116, lng: -99.1697 },
+  { lat: 19.4117, lng: -99.1704 },
+  { lat: 19.4121, lng: -99.1711 },
   DOOR,
 ];
 
@@ -48,7 +47,7 @@ function findRoutePosition(distanceM: number): Coordinates {
   }
 }
 
-/** Returns where a walker who left at `startedAt` is at `recordedAt`. A lap takes about 30 minutes. */
+/** Returns where a walker who left at `startedAt` is at `recordedAt`. A lap takes about 25 minutes. */
 export function buildWalkPoint(startedAt: Instant, recordedAt: Instant): LocationPoint {
   const elapsedSeconds = Math.max(0, recordedAt - startedAt) / SECOND_MS;
   return {

@@ -1,13 +1,5 @@
-import type { Query } from 'firebase-admin/firestore';
-
 import type { ServerContext } from '../core/context';
-import { getCollection, readPages } from '../core/firestore';
-
-async function deleteQueryResults(query: Query): Promise<void> {
-  for await (const page of readPages(query.select())) {
-    await Promise.all(page.map((document) => document.ref.delete()));
-  }
-}
+import { deleteQueryResults, getCollection, readPages } from '../core/firestore';
 
 /** Deletes the points, photos and notes of every booking of `userId`. Repeating it is safe. */
 export async function deleteTrackingData({ db }: ServerContext, userId: string): Promise<void> {

@@ -1,5 +1,91 @@
 import type { Booking } from '../../../domain/booking';
+import type { ServiceNote } from '../../../domain/tracking/feed';
+import { findServiceTime } from '../../../domain/tracking/serviceTime';
+import { useFeedList } from '../../hooks/tracking/useFeedList';
+import { useActionMutation } from '../../hooks/useActionMutation';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useUserId } from '../../hooks/useCurrentUser';
+import { useServerTime } from '../../hooks/useServerTime';
+import { trackingText } from '../../i18n/tracking';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { ResourceView } from '../ui/ResourceView';
+import { Section } from '../ui/Section';
+import { Skeleton } from '../ui/Skeleton';
+import { NoteList } from './NoteList';
+import { PhotoGrid } from './PhotoGrid';
+import { UnsentUpdates } from './UnsentUpdates';
 
-export function ServiceFeed(_props: { booking: Booking }) {
-  return null;
+const text = trackingText.feed;
+
+/** The photos and notes of a service, as they arrive. Renders nothing until it has started. */
+export function ServiceFeed({ booking }: { booking: Booking }) {
+  const now = useServerTime();
+  const isCaregiver = useUserId() === booking.caregiverId;
+  const photos = useFeedList('photos', booking);
+  const notes = useFeedList('serviceNotes', booking);
+  const requestConfirmation = useConfirm();
+  const noteRemoval = useActionMutation('tracking.removeNote');
+
+  const serviceTime = findServiceTime(booking, now);
+  if (!serviceTime) return null;
+  const isActive = serviceTime.endedAt === null;
+
+  async function removeNote({ id, kind }: ServiceNote) {
+    const confirmation = { ...text.removeConfirmation(text.notes[kind]), isDestructive: true };
+    if (await requestConfirmation(confirmation)) {
+      noteRemoval.mutate({ bookingId: booking.id, noteId: id });
+    }
+  }
+
+  const feed = {
+    data: photos.data && notes.data && { photoList: photos.data, noteList: notes.data },
+    error: photos.error ?? notes.error,
+    // The screen around the feed already says how old its data is.
+    updatedAt: null,
+    retry: () => [photos, notes].forEach((list) => list.retry()),
+  };
+
+  return (
+    <Section title={text.title}>
+      <UnsentUpdates bookingId={booking.id} />
+      <ResourceView resource={feed} skeleton={<Skeleton rowCount={1} />}>
+        {({ photoList, noteList }) => (
+          <>
+            {photoList.length + noteList.length === 0 && (
+              <Notice
+                tone="neutral"
+                icon="images-outline"
+                text={isActive ? text.emptyActive : text.emptyEnded}
+              />
+            )}
+            {photoList.length > 0 && <PhotoGrid photos={photoList} now={now} />}
+            {photos.loadMore && (
+              <Button
+                variant="text"
+                size="compact"
+                label={text.morePhotos}
+                onPress={photos.loadMore}
+              />
+            )}
+            {noteList.length > 0 && (
+              <NoteList
+                notes={noteList}
+                now={now}
+                onRemove={isCaregiver && isActive ? removeNote : null}
+              />
+            )}
+            {notes.loadMore && (
+              <Button
+                variant="text"
+                size="compact"
+                label={text.moreNotes}
+                onPress={notes.loadMore}
+              />
+            )}
+          </>
+        )}
+      </ResourceView>
+    </Section>
+  );
 }

@@ -1,3 +1,6 @@
+import { persistSlice } from '../persistence';
+import { trackingSlice } from './trackingSlice';
+
 export function createTrackingReducers() {
-  return {};
+  return { tracking: persistSlice(trackingSlice, { version: 1, blacklist: ['sharing'] }) };
 }

@@ -1,0 +1,2 @@
+// A browser runs no background task. `foregroundSampler.ts` records every point there.
+export {};
