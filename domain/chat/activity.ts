@@ -6,12 +6,15 @@ import type { LastMessage, ThreadActivity } from './thread';
 export const MAX_UNREAD_MESSAGES = 100;
 const PREVIEW_LENGTH = 120;
 
-function getMessageKind({ photo, dogCard }: Message): LastMessage['kind'] {
+/** A stored message, or one in the outbox whose photo has no URL yet. */
+type SummarySource = Omit<Message, 'photo' | 'readAt'> & { photo: object | null };
+
+function getMessageKind({ photo, dogCard }: SummarySource): LastMessage['kind'] {
   if (dogCard) return 'dogCard';
   return photo ? 'photo' : 'text';
 }
 
-export function summarizeMessage(message: Message): LastMessage {
+export function summarizeMessage(message: SummarySource): LastMessage {
   const { id, sentAt, senderId, body, dogCard } = message;
   const line = (dogCard?.name ?? body).replace(/\s+/g, ' ').trim();
   // By code point, so that the cut never splits a surrogate pair.

@@ -4,7 +4,7 @@ import type { Thread } from '../../../domain/chat/thread';
 import { findParty } from '../../../domain/party';
 import { toPublicIdentity, type User } from '../../../domain/user';
 import type { ServerContext } from '../core/context';
-import { getCollection, readPages } from '../core/firestore';
+import { deleteQueryResults, getCollection, readPages } from '../core/firestore';
 
 function queryThreads(db: Firestore, userId: string): Query<Thread> {
   return getCollection(db, 'threads').where('participantIds', 'array-contains', userId);
@@ -18,14 +18,6 @@ export async function syncThreadIdentities({ db }: ServerContext, user: User): P
       const party = findParty(thread.data(), user.id);
       if (party) batch.update(thread.ref, party, toPublicIdentity(user));
     }
-    await batch.commit();
-  }
-}
-
-async function deleteQueryResults<Data>(query: Query<Data>): Promise<void> {
-  for await (const page of readPages(query)) {
-    const batch = query.firestore.batch();
-    page.forEach(({ ref }) => batch.delete(ref));
     await batch.commit();
   }
 }

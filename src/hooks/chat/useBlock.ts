@@ -10,10 +10,10 @@ export function useBlock(blockedId: string) {
   const userId = useUserId();
   const { showError } = useToast();
   const { data: block } = useListener(createBlockSource(userId, blockedId));
-  const { mutate, isPending } = useMutation({
+  const { mutate } = useMutation({
     mutationFn: (isBlocked: boolean) => saveBlock(userId, blockedId, isBlocked),
     onError: showError,
   });
 
-  return { isBlocked: Boolean(block), setIsBlocked: mutate, isSaving: isPending };
+  return { isBlocked: Boolean(block), setIsBlocked: mutate };
 }

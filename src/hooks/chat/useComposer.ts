@@ -16,8 +16,6 @@ import { useSendMessage } from './useSendMessage';
 const MAX_ATTACHED_PHOTOS = 10;
 const NO_PHOTOS: PreparedPhoto[] = [];
 
-export type Composer = ReturnType<typeof useComposer>;
-
 /** The unsent text and photos of a thread, and the actions on them. */
 export function useComposer(threadId: string) {
   const dispatch = useAppDispatch();

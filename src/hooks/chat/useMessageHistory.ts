@@ -3,11 +3,15 @@ import { useState } from 'react';
 
 import { mergeLatestPage, mergeOlderPage } from '../../../domain/chat/history';
 import { createLatestMessagesSource, fetchOlderMessages } from '../../services/chat/messages';
+import { useIsOnline } from '../useIsOnline';
 import { useListener } from '../useListener';
+import { useToast } from '../useToast';
 
 /** A thread's latest page, kept current, joined to the older pages that have been loaded. */
 export function useMessageHistory(threadId: string) {
   const { data: latestPage, ...listener } = useListener(createLatestMessagesSource(threadId));
+  const { showError } = useToast();
+  const isOnline = useIsOnline();
   const [history, setHistory] = useState(latestPage);
   const [mergedPage, setMergedPage] = useState(latestPage);
 
@@ -18,13 +22,15 @@ export function useMessageHistory(threadId: string) {
 
   const olderPage = useMutation({
     mutationFn: fetchOlderMessages,
+    onError: showError,
     onSuccess: (page, cursor) =>
       setHistory((current) => current && mergeOlderPage(current, page, cursor.id)),
   });
 
   function loadOlder(): void {
     const oldestMessage = history?.messages[0];
-    if (oldestMessage && history.hasOlder && !olderPage.isPending) olderPage.mutate(oldestMessage);
+    const canLoad = history?.hasOlder && isOnline && !olderPage.isPending;
+    if (oldestMessage && canLoad) olderPage.mutate(oldestMessage);
   }
 
   return {
@@ -32,6 +38,5 @@ export function useMessageHistory(threadId: string) {
     data: history,
     loadOlder,
     isLoadingOlder: olderPage.isPending,
-    olderError: olderPage.error,
   };
 }

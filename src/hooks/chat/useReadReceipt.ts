@@ -1,17 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { MessageReference } from '../../../domain/chat/thread';
 import type { Instant } from '../../../domain/time';
 import { callAction } from '../../services/actions';
+import { useIsForeground } from '../useIsForeground';
 import { useIsOnline } from '../useIsOnline';
 
 const RETRY_COUNT = 3;
-
-function useIsForeground(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-}
 
 /** Marks as read the unread messages up to `lastShown`, while the user is looking at the thread. */
 export function useReadReceipt(

@@ -1,4 +1,11 @@
-import { buildThreadId, type Thread } from '../../../domain/chat/thread';
+import { useState } from 'react';
+
+import {
+  buildThreadId,
+  listUnreadMessages,
+  type MessageReference,
+  type Thread,
+} from '../../../domain/chat/thread';
 import {
   getOtherParty,
   type Party,
@@ -11,11 +18,11 @@ import { useActionQuery } from '../useActionQuery';
 import { useListener } from '../useListener';
 import { useInbox } from './useInbox';
 
-interface ThreadState {
+export interface ThreadState {
   /** Null if the pair has no thread, or none is known on this device. */
   thread: Thread | null;
-  /** True once `thread` has come from the server. */
-  isSynced: boolean;
+  /** Fixed at the server's first answer, so that the marker stays after they have been read. */
+  unreadAtOpen: MessageReference[];
   counterpart: PublicIdentity | undefined;
 }
 
@@ -26,6 +33,9 @@ export function useThread(partyIds: PartyIds, party: Party): ThreadState {
   const inboxThread = useInbox().data?.find(({ id }) => id === threadId) ?? null;
   const thread = data === undefined ? inboxThread : data;
 
+  const [unreadAtOpen, setUnreadAtOpen] = useState<MessageReference[]>();
+  if (data !== undefined && !unreadAtOpen) setUnreadAtOpen(listUnreadMessages(data, party));
+
   const savedCounterpart = useAppSelector((state) => state.chat.counterparts[threadId]);
   const isNewFromLink = data === null && !savedCounterpart && party === 'owner';
   const profile = useActionQuery(
@@ -35,7 +45,7 @@ export function useThread(partyIds: PartyIds, party: Party): ThreadState {
 
   return {
     thread,
-    isSynced: data !== undefined,
+    unreadAtOpen: unreadAtOpen ?? listUnreadMessages(thread, party),
     counterpart: thread?.[getOtherParty(party)] ?? savedCounterpart ?? profile.data?.profile,
   };
 }

@@ -1,0 +1,108 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+
+import { Chip } from '../../../components/ui/Chip';
+import { IconButton } from '../../../components/ui/IconButton';
+import type { Tone } from '../../../components/ui/tones';
+import { useServerTime } from '../../../hooks/useServerTime';
+import { chatText, formatChatDay } from '../../../i18n/chat';
+import type { ThreadRow } from '../threadRows';
+import { MessageBubble, type MessageActions } from './MessageBubble';
+
+// In viewport heights from the end. Within it the list follows new messages.
+const FOLLOW_THRESHOLD = 0.25;
+const POSITION_OPTIONS = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+  // An animation would fall behind the keyboard, or a burst of messages, and stop following.
+  animateAutoScrollToBottom: false,
+};
+const LIST_PADDING = { paddingHorizontal: 16 };
+
+interface MessageListProps extends MessageActions {
+  rows: ThreadRow[];
+  counterpartName: string;
+  /** The list scrolls to its end when this changes. */
+  lastQueuedId: string | undefined;
+  header: ReactElement;
+  intro: ReactElement;
+  onStartReached: () => void;
+}
+
+function Separator({ label, tone }: { label: string; tone: Tone }) {
+  return (
+    <View className="flex-row justify-center pb-3 pt-1">
+      <Chip label={label} tone={tone} />
+    </View>
+  );
+}
+
+function findUnreadIndex(rows: ThreadRow[]): number | undefined {
+  const index = rows.findIndex(({ type }) => type === 'unread');
+  return index === -1 ? undefined : index;
+}
+
+export function MessageList(props: MessageListProps) {
+  const { rows, lastQueuedId, header, intro, onStartReached, ...bubbleProps } = props;
+  const now = useServerTime();
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const [initialScrollIndex] = useState(() => findUnreadIndex(rows));
+  const [isAtEnd, setIsAtEnd] = useState(true);
+
+  useEffect(() => {
+    if (lastQueuedId) listRef.current?.scrollToEnd({ animated: false });
+  }, [lastQueuedId]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsAtEnd(distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD);
+  }
+
+  function renderRow({ item: row }: { item: ThreadRow }): ReactElement {
+    switch (row.type) {
+      case 'intro':
+        return intro;
+      case 'day':
+        return <Separator tone="neutral" label={formatChatDay(row.day, now)} />;
+      case 'unread':
+        return <Separator tone="live" label={chatText.unreadCount(row.count)} />;
+      case 'message':
+        return <MessageBubble message={row.message} endsGroup={row.endsGroup} {...bubbleProps} />;
+    }
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        role="region"
+        aria-label={chatText.list.label}
+        tabIndex={0}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        ListHeaderComponent={header}
+        contentContainerStyle={LIST_PADDING}
+        initialScrollIndex={initialScrollIndex}
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        onStartReached={onStartReached}
+        onScroll={handleScroll}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
+      />
+      {!isAtEnd && (
+        <View className="absolute bottom-3 right-4">
+          <IconButton
+            variant="floating"
+            icon="chevron-down"
+            label={chatText.list.jumpToLatest}
+            onPress={() => listRef.current?.scrollToEnd({ animated: true })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import type { Party } from '../../../../domain/party';
+import { CARE_TOPICS } from '../../../components/chat/SharedDogCard';
+import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
+import { Notice } from '../../../components/ui/Notice';
+import { Pill } from '../../../components/ui/Pill';
+import { chatText } from '../../../i18n/chat';
+
+interface ThreadIntroProps {
+  party: Party;
+  onChoosePrompt: (text: string) => void;
+}
+
+/** The start of every thread: what to agree on, and where to pay. */
+export function ThreadIntro({ party, onChoosePrompt }: ThreadIntroProps) {
+  const { title, text, payment, prompts } = chatText.intro;
+  return (
+    <View className="gap-3 pb-3">
+      <Card className="gap-1">
+        <AppText role="heading" aria-level={2} variant="heading">
+          {title}
+        </AppText>
+        <AppText variant="small" color="secondary">
+          {text}
+        </AppText>
+        <View className="mt-2 flex-row flex-wrap gap-2">
+          {CARE_TOPICS.map(({ topic, icon }) => (
+            <Pill
+              key={topic}
+              icon={icon}
+              label={chatText.dogCard.topics[topic]}
+              onPress={() => onChoosePrompt(prompts[party][topic])}
+            />
+          ))}
+        </View>
+      </Card>
+      <Notice icon="shield-checkmark" text={payment} />
+    </View>
+  );
+}

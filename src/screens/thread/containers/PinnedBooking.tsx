@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { OPEN_STATUSES } from '../../../../domain/booking';
+import { buildThreadId } from '../../../../domain/chat/thread';
+import type { Party } from '../../../../domain/party';
+import { getEffectiveStatus } from '../../../../domain/transitions';
+import { BookingStatusChip } from '../../../components/booking/BookingStatusChip';
+import { LiveServiceLink } from '../../../components/tracking/LiveServiceLink';
+import { AppText } from '../../../components/ui/AppText';
+import { Icon, SERVICE_ICONS } from '../../../components/ui/Icon';
+import { Touchable } from '../../../components/ui/Touchable';
+import { useOpenBookings } from '../../../hooks/booking/useOpenBookings';
+import { useServerTime } from '../../../hooks/useServerTime';
+import { commonText } from '../../../i18n/common';
+import { formatSchedule } from '../../../i18n/schedule';
+
+/** The pair's service in progress, or else their next open booking. */
+export function PinnedBooking({ threadId, party }: { threadId: string; party: Party }) {
+  const navigation = useNavigation();
+  const now = useServerTime();
+  const bookings = (useOpenBookings(party).data ?? []).filter(
+    (booking) =>
+      buildThreadId(booking) === threadId &&
+      OPEN_STATUSES.includes(getEffectiveStatus(booking, now)),
+  );
+  const booking = bookings.find(({ status }) => status === 'active') ?? bookings[0];
+
+  if (!booking) return null;
+  if (booking.status === 'active') {
+    return (
+      <View className="border-b border-border bg-card p-2">
+        <LiveServiceLink booking={booking} />
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Booking', { bookingId: booking.id }, { pop: true })}
+      className="flex-row items-center gap-3 border-b border-border bg-card px-5 py-2.5"
+    >
+      <Icon name={SERVICE_ICONS[booking.service]} color="brand" />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <AppText variant="smallStrong" className="max-w-full">
+          {`${commonText.services[booking.service]} · ${formatSchedule(booking)}`}
+        </AppText>
+        <BookingStatusChip booking={booking} />
+      </View>
+      <Icon name="chevron-forward" />
+    </Touchable>
+  );
+}
