@@ -11,6 +11,7 @@ import {
   HOUR_MS,
   listDays,
   MINUTE_MS,
+  toDay,
   toInstant,
   toTimeOfDay,
   type Day,
@@ -94,13 +95,13 @@ export function clearPastDays(selection: ScheduleSelection, now: Instant): Sched
   return isPast ? clearDays(selection) : selection;
 }
 
-/** Keeps the service, times and duration of `schedule`, and leaves the days to be picked. */
-export function buildRepeatSelection(schedule: Schedule): ScheduleSelection {
+/** The inverse of `toSchedule`. Times are rounded down to a slot. */
+export function toSelection(schedule: Schedule): ScheduleSelection {
   const toTimeSlot = (instant: Instant) => toTimeOfDay(instant - (instant % SLOT_MS));
   const { service } = schedule;
-  const start = { startDay: null, startTime: toTimeSlot(schedule.startAt) };
+  const start = { startDay: toDay(schedule.startAt), startTime: toTimeSlot(schedule.startAt) };
   return service === 'boarding'
-    ? { service, ...start, endDay: null, endTime: toTimeSlot(schedule.endAt) }
+    ? { service, ...start, endDay: toDay(schedule.endAt), endTime: toTimeSlot(schedule.endAt) }
     : { service, ...start, units: countUnits(schedule) };
 }
 

@@ -9,9 +9,13 @@ import {
 } from 'firebase/firestore';
 
 import { CLOSED_STATUSES, OPEN_STATUSES, type Booking } from '../../domain/booking';
+import { MAX_REPORTS_PER_BOOKING } from '../../domain/incident';
 import type { Party } from '../../domain/party';
+import { buildReviewId } from '../../domain/review';
 import { getCollection, runFirestoreRequest } from './firestore';
 import { createDocumentSource, createQuerySource } from './listeners';
+
+const MAX_CHARGES_PER_BOOKING = 10;
 
 const LIST_DEFINITIONS = {
   open: { statuses: OPEN_STATUSES, orderField: 'startAt', direction: 'asc', pageSize: 100 },
@@ -71,4 +75,26 @@ export function createBookingSource(bookingId: string) {
 
 export function createCareCardSource(bookingId: string) {
   return createDocumentSource('careCards', bookingId);
+}
+
+export function createReviewSource(bookingId: string, authorId: string) {
+  return createDocumentSource('reviews', buildReviewId(bookingId, authorId));
+}
+
+/** The payments of `booking` that moved money, including a late capture that was refunded. */
+export function createChargesSource({ id, ownerId }: Booking) {
+  return createQuerySource('payments', `charges:${id}`, [
+    where('ownerId', '==', ownerId),
+    where('bookingId', '==', id),
+    where('status', 'in', ['captured', 'refunded']),
+    limit(MAX_CHARGES_PER_BOOKING),
+  ]);
+}
+
+export function createProblemReportsSource({ id, ownerId }: Booking) {
+  return createQuerySource('incidents', `reports:${id}`, [
+    where('reporterId', '==', ownerId),
+    where('bookingId', '==', id),
+    limit(MAX_REPORTS_PER_BOOKING),
+  ]);
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { findEventTime, type Booking, type BookingEvent } from '../../../domain/booking';
+import type { Booking, BookingEvent } from '../../../domain/booking';
+import { wasAccepted } from '../../../domain/bookingFlow/nextAction';
 import { findParty, type Party } from '../../../domain/party';
 import type { Instant } from '../../../domain/time';
 import { findTimeout, TRANSITIONS } from '../../../domain/transitions';
@@ -27,7 +28,7 @@ function describeEvent(
 ): string {
   const { automatic, events, support } = timelineText;
   if (status === 'expired') {
-    return findEventTime(booking, 'accepted') === null ? automatic.unanswered : automatic.unpaid;
+    return wasAccepted(booking) ? automatic.unpaid : automatic.unanswered;
   }
   if (actor === 'system') return status === 'completed' ? automatic.completed : automatic.cancelled;
   if (actor === party) return events[status].self;

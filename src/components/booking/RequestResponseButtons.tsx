@@ -5,8 +5,37 @@ import type { Booking } from '../../../domain/booking';
 import { useActionMutation } from '../../hooks/useActionMutation';
 import { useToast } from '../../hooks/useToast';
 import { getFirstName, responseText } from '../../i18n/bookingStatus';
+import { ReasonSheet } from '../form/ReasonSheet';
 import { Button } from '../ui/Button';
-import { DeclineSheet } from './DeclineSheet';
+
+const REASON_OPTIONS = responseText.commonReasons.map((label) => ({ label, value: label }));
+
+function DeclineSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
+  const { showToast } = useToast();
+  const decline = useActionMutation('bookings.decline', {
+    // The sheet shows the error itself.
+    onError: undefined,
+    onSuccess() {
+      onClose();
+      showToast({ text: responseText.declined });
+    },
+  });
+
+  return (
+    <ReasonSheet
+      isDestructive
+      title={responseText.declineTitle}
+      message={responseText.reasonHint(getFirstName(booking.owner))}
+      label={responseText.reason}
+      confirmLabel={responseText.confirmDecline}
+      suggestions={REASON_OPTIONS}
+      isSaving={decline.isPending}
+      error={decline.error}
+      onConfirm={(reason) => decline.mutate({ bookingId: booking.id, reason })}
+      onClose={onClose}
+    />
+  );
+}
 
 /** The caregiver's answer to a request. */
 export function RequestResponseButtons({ booking }: { booking: Booking }) {
@@ -17,18 +46,18 @@ export function RequestResponseButtons({ booking }: { booking: Booking }) {
   });
 
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         variant="dangerOutline"
         label={responseText.decline}
         onPress={() => setIsDeclining(true)}
-        className="flex-1"
+        className="grow"
       />
       <Button
         label={responseText.accept}
         isLoading={acceptance.isPending}
         onPress={() => acceptance.mutate({ bookingId: booking.id })}
-        className="flex-1"
+        className="grow"
       />
       {isDeclining && <DeclineSheet booking={booking} onClose={() => setIsDeclining(false)} />}
     </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Booking } from '../../../domain/booking';
-import { buildRepeatSelection } from '../../../domain/bookingFlow/selection';
+import { clearDays, toSelection } from '../../../domain/bookingFlow/selection';
 import { draftUpdated } from '../../store/booking/draft';
 import { useAppDispatch } from '../../store/hooks';
 
@@ -11,7 +11,7 @@ export function useBookAgain() {
   const dispatch = useAppDispatch();
 
   return function bookAgain(booking: Booking): void {
-    dispatch(draftUpdated({ selection: buildRepeatSelection(booking), dogIds: booking.dogIds }));
+    dispatch(draftUpdated({ selection: clearDays(toSelection(booking)), dogIds: booking.dogIds }));
     navigation.navigate('BookingSummary', { caregiverId: booking.caregiverId });
   };
 }
