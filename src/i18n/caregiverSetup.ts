@@ -18,7 +18,7 @@ export const setupText = {
     optional: 'No hace falta para paseos',
   },
   continue: 'Continuar',
-  open: 'Completar mi perfil',
+  open: 'Ver mi perfil de cuidado',
   submit: 'Enviar a revisión',
   resubmit: 'Enviar de nuevo',
   submitted: 'Recibimos tu solicitud',
