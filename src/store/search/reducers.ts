@@ -1,3 +1,6 @@
+import { persistSlice } from '../persistence';
+import { searchSlice } from './slice';
+
 export function createSearchReducers() {
-  return {};
+  return { search: persistSlice(searchSlice, { version: 1 }) };
 }

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+
+interface RailProps<Item> {
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** A row of cards that scrolls sideways, under the page's gutters. */
+export function Rail<Item>({ items, getKey, renderItem }: RailProps<Item>) {
+  // A mouse cannot swipe, so a wide window keeps the scrollbar.
+  const isWide = useIsWideLayout();
+  return (
+    <View className="-mx-5">
+      <FlatList
+        horizontal
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item }) => renderItem(item)}
+        showsHorizontalScrollIndicator={isWide}
+        contentContainerClassName="gap-3 px-5"
+      />
+    </View>
+  );
+}

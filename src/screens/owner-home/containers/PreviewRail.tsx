@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { CaregiverPreview } from '../../../../domain/search/preview';
+import { useFavorites } from '../../../hooks/search/useFavorites';
+import { PreviewCard } from '../components/PreviewCard';
+import { Rail } from '../components/Rail';
+
+export function PreviewRail({ previews }: { previews: CaregiverPreview[] }) {
+  const navigation = useNavigation();
+  const { favoriteIds, toggleFavorite } = useFavorites();
+
+  function renderPreview(preview: CaregiverPreview) {
+    const { caregiverId } = preview.caregiver;
+    return (
+      <PreviewCard
+        preview={preview}
+        isFavorite={favoriteIds.includes(caregiverId)}
+        onOpen={() => navigation.navigate('Caregiver', { caregiverId })}
+        onToggleFavorite={() => toggleFavorite(caregiverId)}
+      />
+    );
+  }
+
+  return (
+    <Rail
+      items={previews}
+      getKey={({ caregiver }) => caregiver.caregiverId}
+      renderItem={renderPreview}
+    />
+  );
+}
