@@ -77,7 +77,7 @@ export async function createSharedHistory(server) {
   await owner.call('chat.reportThread', {
     threadId: getPairThreadId(pair),
     reason: 'other',
-    description: FREE_TEXT,
+    comment: FREE_TEXT,
   });
   const refund = { refundId: randomUUID(), amountCents: 50_00, reason: FREE_TEXT };
   await operator.call('admin.refundBooking', { bookingId, ...refund });
