@@ -1,12 +1,16 @@
 import type { placeActions } from '../../../domain/contract/places';
-import { foldText } from '../../../domain/text';
 import type { Handlers } from '../core/handlers';
-import { locatePoint, PLACES } from './locate';
+import { createGeocoder, type Geocoder } from './geocoder/geocoder';
+import { locatePoint } from './locate';
+import { readGazetteer } from './placeData';
+
+// Created on first use, so that only an instance that geocodes reads and indexes the gazetteer.
+let geocoder: Geocoder | undefined;
 
 export const placeHandlers: Handlers<typeof placeActions> = {
   'places.geocodeAddress': async (_context, { text }) => {
-    const places = PLACES.filter((place) => foldText(text).includes(foldText(place.label)));
-    return places.length > 0 ? { status: 'found', places } : { status: 'notFound' };
+    geocoder ??= createGeocoder(readGazetteer(), locatePoint);
+    return geocoder(text);
   },
   'places.locatePoint': async (_context, point) => locatePoint(point),
 };

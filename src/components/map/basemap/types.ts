@@ -7,7 +7,7 @@ export type LabelKind = 'borough' | 'district' | 'landmark' | 'neighborhood' | '
 
 export interface BasemapShape {
   kind: ShapeKind;
-  /** Written along a road. Empty for an unnamed road and for a surface. */
+  /** Written along a road, and not drawn for a surface. */
   name: string;
   /** An encoded polyline: the line of a road, or the outline of a surface. */
   path: string;

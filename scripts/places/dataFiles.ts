@@ -1,0 +1,77 @@
+import { readFileSync } from 'node:fs';
+
+import { parse } from 'csv-parse/sync';
+import * as z from 'zod';
+
+const numberSchema = z.union([z.number(), z.string().min(1).transform(Number)]);
+
+// The ranges are wide enough for central Mexico, and catch swapped or projected coordinates.
+const latSchema = z.number().min(17).max(22);
+const lngSchema = z.number().min(-102).max(-96);
+
+export const pointFields = { lat: numberSchema.pipe(latSchema), lng: numberSchema.pipe(lngSchema) };
+export const integerSchema = numberSchema.pipe(z.int());
+
+/** A five-digit key. Restores the leading zero that a spreadsheet drops. */
+export const fiveDigitSchema = z.coerce
+  .string()
+  .regex(/^\d{4,5}$/)
+  .transform((digits) => digits.padStart(5, '0'));
+
+const lineSchema = z.array(z.tuple([lngSchema, latSchema], z.number())).min(2);
+
+export const polygonSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Polygon'), coordinates: z.array(lineSchema) }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(lineSchema)) }),
+]);
+
+export const lineStringSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('LineString'), coordinates: lineSchema }),
+  z.object({ type: z.literal('MultiLineString'), coordinates: z.array(lineSchema) }),
+]);
+
+function parseFile<Result>(filePath: string, parseText: (text: string) => Result): Result {
+  try {
+    return parseText(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(filePath)));
+  } catch (error) {
+    throw new Error(`Cannot read ${filePath}: ${(error as Error).message}`, { cause: error });
+  }
+}
+
+function parseRecord<Value>(schema: z.ZodType<Value>, record: unknown, location: string): Value {
+  const result = schema.safeParse(record, { reportInput: true });
+  if (result.success) return result.data;
+
+  const [issue] = result.error.issues;
+  const value = JSON.stringify(issue?.input)?.slice(0, 60);
+  throw new Error(`${location}, ${issue?.path.join('.')}=${value}: ${issue?.message}`);
+}
+
+/** Reads a comma-separated UTF-8 file with a header row. An error names the line and the column. */
+export function readCsv<Row>(filePath: string, rowSchema: z.ZodType<Row>): Row[] {
+  return parseFile(filePath, (text) =>
+    parse<Row, unknown>(text, {
+      columns: (header) => header.map((column) => column.toLowerCase()),
+      record_delimiter: ['\r\n', '\n', '\r'],
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+      trim: true,
+      on_record: (record, { lines }) => parseRecord(rowSchema, record, `line ${lines}`),
+    }),
+  );
+}
+
+/** Reads a GeoJSON feature collection as rows of properties, each with its `geometry`. */
+export function readGeoJson<Properties extends object, Geometry>(
+  filePath: string,
+  propertiesSchema: z.ZodType<Properties>,
+  geometrySchema: z.ZodType<Geometry>,
+): (Properties & { geometry: Geometry })[] {
+  const collectionSchema = z.object({
+    features: z.array(z.object({ properties: propertiesSchema, geometry: geometrySchema })),
+  });
+  const { features } = parseFile(filePath, (text) =>
+    parseRecord(collectionSchema, JSON.parse(text), 'GeoJSON'),
+  );
+  return features.map(({ properties, geometry }) => ({ ...properties, geometry }));
+}

@@ -1,0 +1,92 @@
+import { decode } from '@mapbox/polyline';
+
+import { getBoroughName } from '../../domain/boroughs';
+import { calculateBounds } from '../../functions/src/places/geometry';
+import type { Locator } from '../../functions/src/places/locator';
+import type {
+  AreaFeature,
+  Gazetteer,
+  HouseNumber,
+  StreetFeature,
+} from '../../functions/src/places/types';
+import type { BuiltInTable } from './builtInTable';
+import type { DataPack } from './dataPack';
+import { mergeNeighborhoods, NEIGHBORHOOD_RADIUS_M, toAreaFeature } from './neighborhoods';
+import { calculatePolygonBounds, getRoadKind, shortenStreetName } from './shapes';
+
+function formatPostalCodeLabel(postalCode: string, neighborhood: string | null | undefined) {
+  return neighborhood ? `${neighborhood}, CP ${postalCode}` : `CP ${postalCode}`;
+}
+
+function compilePostalCodes(table: BuiltInTable, pack: DataPack, locatePoint: Locator) {
+  const packFeatures = pack.postalCodes.map((row): AreaFeature => ({
+    ...toAreaFeature('postalCode', { ...row, name: row.cp }),
+    label: formatPostalCodeLabel(row.cp, locatePoint(row)?.neighborhood),
+    bounds: calculatePolygonBounds(row.geometry),
+  }));
+
+  const packCodes = new Set(pack.postalCodes.map((row) => row.cp));
+  const builtInFeatures = table.neighborhoods
+    .filter((row) => row.postal_code !== '' && !packCodes.has(row.postal_code))
+    .map((row): AreaFeature => ({
+      ...toAreaFeature('postalCode', row, NEIGHBORHOOD_RADIUS_M),
+      label: formatPostalCodeLabel(row.postal_code, row.name),
+      names: [row.postal_code],
+    }));
+  return [...packFeatures, ...builtInFeatures];
+}
+
+function compileStreets(pack: DataPack): StreetFeature[] {
+  const houseNumbersByStreet = new Map<number, HouseNumber[]>();
+  for (const { street_id, ...houseNumber } of pack.houseNumbers) {
+    const houseNumbers = houseNumbersByStreet.get(street_id) ?? [];
+    houseNumbers.push(houseNumber);
+    houseNumbersByStreet.set(street_id, houseNumbers);
+  }
+
+  return pack.streets.map((row) => {
+    const paths = row.lines.split(' ');
+    const vertices = paths.flatMap((path) => decode(path)).map(([lat, lng]) => ({ lat, lng }));
+    // People say `Xola`, `Eje 4 Sur` or both, but never a highway's route number.
+    const routeNames = /^eje /i.test(row.ref) ? [row.ref, `${row.ref} ${row.name}`] : [];
+    return {
+      kind: 'street',
+      label: shortenStreetName(row.name),
+      names: [row.name, ...routeNames],
+      borough: row.borough_id,
+      bounds: calculateBounds(vertices),
+      isMainRoad: getRoadKind(row.class) !== 'street',
+      paths,
+      houseNumbers: houseNumbersByStreet.get(row.id) ?? [],
+    };
+  });
+}
+
+export function compileGazetteer(
+  table: BuiltInTable,
+  pack: DataPack,
+  locatePoint: Locator,
+): Gazetteer {
+  return {
+    features: [
+      ...table.boroughs.map((row) =>
+        toAreaFeature('borough', { ...row, name: getBoroughName(row.borough_id) }),
+      ),
+      ...table.districts.map((row) => toAreaFeature('district', row, row.radius_m)),
+      ...table.landmarks.map((row) => toAreaFeature('landmark', row)),
+      ...mergeNeighborhoods(table, pack),
+      ...compilePostalCodes(table, pack, locatePoint),
+      ...pack.stations.map((row) => ({
+        ...toAreaFeature('station', { ...row, aliases: row.short_name ? [row.short_name] : [] }),
+        label: `${row.system} ${row.short_name || row.name}`,
+      })),
+      ...compileStreets(pack),
+    ],
+    postalCodeRanges: table.boroughs.map((row) => ({
+      borough: row.borough_id,
+      first: row.first_postal_code,
+      last: row.last_postal_code,
+    })),
+    outsideNames: table.outsidePlaces.map((row) => row.name),
+  };
+}
