@@ -7,7 +7,7 @@ import { createDocumentSource, createQuerySource, type ListenerSource } from './
 export const OPERATOR_LIST_LIMIT = 50;
 
 /** What an operator reads about other people is never saved on the device. */
-function disableCache<Data>(source: ListenerSource<Data>): ListenerSource<Data> {
+export function disableCache<Data>(source: ListenerSource<Data>): ListenerSource<Data> {
   return { ...source, cacheKey: null };
 }
 

@@ -96,6 +96,7 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 /** Starts on any of the operator's tabs. */
 export async function openSubmission(page: Page, fullName: string) {
   await page.getByRole('tab', { name: 'Admin' }).click();
+  await page.getByRole('radio', { name: /^Verificación/ }).click();
   await page.getByRole('button', { name: `${fullName}, ` }).click();
 }
 
