@@ -6,7 +6,13 @@ import which from 'which';
 /** A problem with the developer's machine. Entry points print its message with no stack trace. */
 export class SetupError extends Error {}
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it opens a page with much less work.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function assertEmulatorPrerequisites(): void {
   if (!which.sync('java', { nothrow: true })) {

@@ -2,6 +2,7 @@ import { FullScreenMessage } from '../components/app/FullScreenMessage';
 import { LaunchView } from '../components/app/LaunchView';
 import { SignOutButton } from '../components/account/SignOutButton';
 import { ErrorState } from '../components/ui/EmptyState';
+import { useIsDeletingAccount } from '../hooks/account/useDeleteAccount';
 import { CurrentUserContext, useUserId } from '../hooks/useCurrentUser';
 import { useListener } from '../hooks/useListener';
 import { createDocumentSource } from '../services/listeners';
@@ -10,6 +11,7 @@ import { ProfileSetupNavigation } from './ProfileSetupNavigation';
 
 export function SignedInApp() {
   const { data: user, error, retry } = useListener(createDocumentSource('users', useUserId()));
+  const isDeletingAccount = useIsDeletingAccount();
 
   if (user) {
     return (
@@ -18,6 +20,7 @@ export function SignedInApp() {
       </CurrentUserContext>
     );
   }
+  if (isDeletingAccount) return <LaunchView />;
   if (user === null) return <ProfileSetupNavigation />;
   if (!error) return <LaunchView />;
   return (

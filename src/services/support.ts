@@ -3,10 +3,13 @@ import * as Linking from 'expo-linking';
 import { AppError } from '../../domain/errors';
 import { getConfiguration } from './configuration';
 
+export async function openWhatsAppChat(phone: string, prefilledText: string): Promise<void> {
+  const phoneDigits = phone.replace(/\D/g, '');
+  await Linking.openURL(`https://wa.me/${phoneDigits}?text=${encodeURIComponent(prefilledText)}`);
+}
+
 export async function openSupportChat(prefilledText: string): Promise<void> {
   const { supportPhone } = getConfiguration();
   if (!supportPhone) throw new AppError('supportUnavailable');
-
-  const phoneDigits = supportPhone.replace(/\D/g, '');
-  await Linking.openURL(`https://wa.me/${phoneDigits}?text=${encodeURIComponent(prefilledText)}`);
+  await openWhatsAppChat(supportPhone, prefilledText);
 }
