@@ -1,18 +1,10 @@
-import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { AppError } from '../../domain/errors';
+import { watchNetworkState } from './networkState';
 
-// The reachability probe calls a third-party server, and is often wrong on mobile networks.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-
-onlineManager.setEventListener((setOnline) =>
-  // `isConnected` is null while unknown, so only false counts as offline.
-  NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
-);
-// The manager drops its NetInfo listener whenever it has no subscriber.
-onlineManager.subscribe(() => {});
+watchNetworkState((isConnected) => onlineManager.setOnline(isConnected));
 
 export function isOnline(): boolean {
   return onlineManager.isOnline();

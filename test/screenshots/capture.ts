@@ -12,7 +12,8 @@ async function fitViewport(page: Page, { width, height }: typeof PHONE) {
   await page.setViewportSize({ width, height });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   const overflowPx = await page.evaluate(() => {
-    const scrollViews = [...document.querySelectorAll('div')].filter(
+    const topLayer = document.querySelector('[aria-modal=true]') ?? document;
+    const scrollViews = [...topLayer.querySelectorAll('div')].filter(
       (element) => getComputedStyle(element).overflowY === 'auto',
     );
     return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));

@@ -20,7 +20,7 @@ export function Pill({ label, onPress, icon, role = 'button', isSelected = false
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-1.5 ${stateClasses}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-1.5 ${stateClasses}`}
     >
       {icon && <Icon name={icon} size={16} color={isSelected ? 'on-brand' : 'brand'} />}
       <AppText variant="smallStrong" color={isSelected ? 'on-brand' : 'primary'} className="shrink">

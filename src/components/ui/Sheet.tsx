@@ -14,10 +14,12 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
+  /** For content whose height changes, which would otherwise move its controls. */
+  isFullHeight?: boolean;
 }
 
 /** A modal panel at the bottom of the screen. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, children }: SheetProps) {
+export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -40,7 +42,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
               onResponderRelease={() => onClose()}
             />
             <View
-              className="w-full max-w-column shrink self-center rounded-t-3xl bg-page"
+              className={`w-full max-w-column self-center rounded-t-3xl bg-page ${isFullHeight ? 'flex-1' : 'shrink'}`}
               style={{ paddingBottom: insets.bottom }}
             >
               <View className="flex-row items-center gap-3 pl-5 pr-3 pt-3">
