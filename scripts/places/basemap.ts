@@ -17,27 +17,6 @@ import { calculatePolygonBounds, getOuterRings, getRoadKind, shortenStreetName }
 
 const MIN_ZOOMS = { borough: 0, district: 12, neighborhood: 14, station: 15, park: 16 };
 
-/** Neighborhoods that people orient themselves by, labeled as early as the districts. */
-const PROMINENT_NEIGHBORHOODS = new Set([
-  'Centro',
-  'Ciudad Satélite',
-  'Ciudad Universitaria',
-  'Condesa',
-  'Doctores',
-  'Interlomas',
-  'Jardín Balbuena',
-  'Lindavista',
-  'Lomas de Chapultepec',
-  'Mixcoac',
-  'Nápoles',
-  'Polanco',
-  'San Ángel',
-  'Santa Fe',
-  'Santa María la Ribera',
-  'Tacuba',
-  'Tacubaya',
-]);
-
 function encodePath(coordinates: Position[]): string {
   return fromGeoJSON({ type: 'LineString', coordinates });
 }
@@ -84,7 +63,7 @@ function toLabel(
 }
 
 function compileLabels(table: BuiltInTable, pack: DataPack): BasemapLabel[] {
-  const prominentRows = table.neighborhoods.filter((row) => PROMINENT_NEIGHBORHOODS.has(row.name));
+  const prominentRows = table.neighborhoods.filter((row) => row.is_prominent);
   return [
     ...[...prominentRows, ...table.districts].map((row) => toLabel('district', row.name, row)),
     ...table.landmarks.map(({ kind, name, lat, lng, min_zoom }) => ({

@@ -19,6 +19,7 @@ const districtRowSchema = z.object({ ...placeFields, radius_m: integerSchema });
 const neighborhoodRowSchema = z.object({
   ...placeFields,
   postal_code: z.string(),
+  is_prominent: z.stringbool({ truthy: ['yes'], falsy: [''] }),
   aliases: listSchema,
 });
 const landmarkRowSchema = z.object({
@@ -39,6 +40,7 @@ const schematicPointSchema = z
 const schematicRowSchema = z.object({
   kind: z.enum(['highway', 'avenue', 'street', 'campus', 'park', 'water']),
   name: z.string(),
+  aliases: listSchema,
   points: listSchema.pipe(z.array(schematicPointSchema)),
 });
 

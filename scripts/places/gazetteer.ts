@@ -1,7 +1,7 @@
-import { decode } from '@mapbox/polyline';
+import { encode } from '@mapbox/polyline';
 
 import { getBoroughName } from '../../domain/boroughs';
-import { calculateBounds } from '../../functions/src/places/geometry';
+import { calculateBounds, decodePath } from '../../functions/src/places/geometry';
 import type { Locator } from '../../functions/src/places/locator';
 import type {
   AreaFeature,
@@ -36,7 +36,7 @@ function compilePostalCodes(table: BuiltInTable, pack: DataPack, locatePoint: Lo
   return [...packFeatures, ...builtInFeatures];
 }
 
-function compileStreets(pack: DataPack): StreetFeature[] {
+function compilePackStreets(pack: DataPack): StreetFeature[] {
   const houseNumbersByStreet = new Map<number, HouseNumber[]>();
   for (const { street_id, ...houseNumber } of pack.houseNumbers) {
     const houseNumbers = houseNumbersByStreet.get(street_id) ?? [];
@@ -46,7 +46,6 @@ function compileStreets(pack: DataPack): StreetFeature[] {
 
   return pack.streets.map((row) => {
     const paths = row.lines.split(' ');
-    const vertices = paths.flatMap((path) => decode(path)).map(([lat, lng]) => ({ lat, lng }));
     // People say `Xola`, `Eje 4 Sur` or both, but never a highway's route number.
     const routeNames = /^eje /i.test(row.ref) ? [row.ref, `${row.ref} ${row.name}`] : [];
     return {
@@ -54,12 +53,38 @@ function compileStreets(pack: DataPack): StreetFeature[] {
       label: shortenStreetName(row.name),
       names: [row.name, ...routeNames],
       borough: row.borough_id,
-      bounds: calculateBounds(vertices),
-      isMainRoad: getRoadKind(row.class) !== 'street',
+      bounds: calculateBounds(paths.flatMap(decodePath)),
+      isProminent: getRoadKind(row.class) !== 'street',
       paths,
       houseNumbers: houseNumbersByStreet.get(row.id) ?? [],
     };
   });
+}
+
+function compileSchematicStreets(table: BuiltInTable, pack: DataPack, locatePoint: Locator) {
+  // A pack names each stretch of a highway, but not the whole: `Circuito Interior`.
+  const kinds = pack.streets.length > 0 ? ['highway'] : ['highway', 'avenue', 'street'];
+  return table.schematic
+    .filter((row) => kinds.includes(row.kind))
+    .flatMap((row): StreetFeature[] => {
+      const path = encode(row.points);
+      const vertices = decodePath(path);
+      const middleVertex = vertices[Math.floor(vertices.length / 2)];
+      const borough = middleVertex && locatePoint(middleVertex)?.borough;
+      if (!borough) return [];
+      return [
+        {
+          kind: 'street',
+          label: row.name,
+          names: [row.name, ...row.aliases],
+          borough,
+          bounds: calculateBounds(vertices),
+          isProminent: row.kind !== 'street',
+          paths: [path],
+          houseNumbers: [],
+        },
+      ];
+    });
 }
 
 export function compileGazetteer(
@@ -79,8 +104,10 @@ export function compileGazetteer(
       ...pack.stations.map((row) => ({
         ...toAreaFeature('station', { ...row, aliases: row.short_name ? [row.short_name] : [] }),
         label: `${row.system} ${row.short_name || row.name}`,
+        isProminent: row.system === 'Metro',
       })),
-      ...compileStreets(pack),
+      ...compilePackStreets(pack),
+      ...compileSchematicStreets(table, pack, locatePoint),
     ],
     postalCodeRanges: table.boroughs.map((row) => ({
       borough: row.borough_id,

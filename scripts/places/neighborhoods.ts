@@ -14,6 +14,7 @@ interface PlaceRow extends Coordinates {
   name: string;
   borough_id: BoroughId;
   aliases?: string[];
+  is_prominent?: boolean;
 }
 
 export function toAreaFeature(kind: AreaFeature['kind'], row: PlaceRow, radiusM = 0): AreaFeature {
@@ -25,6 +26,8 @@ export function toAreaFeature(kind: AreaFeature['kind'], row: PlaceRow, radiusM 
     borough: row.borough_id,
     bounds: createBounds(center, radiusM),
     center,
+    isProminent: row.is_prominent ?? false,
+    geometry: null,
   };
 }
 
@@ -51,6 +54,7 @@ export function mergeNeighborhoods(table: BuiltInTable, pack: DataPack): AreaFea
     ...pack.neighborhoods.map((row) => ({
       ...toAreaFeature('neighborhood', row),
       bounds: calculatePolygonBounds(row.geometry),
+      geometry: row.geometry,
     })),
     ...[...table.neighborhoods, ...packPoints].map((row) =>
       toAreaFeature('neighborhood', row, NEIGHBORHOOD_RADIUS_M),

@@ -1,3 +1,7 @@
+import { decode } from '@mapbox/polyline';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import type { MultiPolygon, Polygon } from 'geojson';
+
 import type { Coordinates } from '../../../domain/geo';
 import type { Bounds } from './types';
 
@@ -22,7 +26,15 @@ export function estimateGapM(first: Bounds, second: Bounds): number {
   return toMeters(latGap, lngGap);
 }
 
-export function createBounds({ lat, lng }: Coordinates, radiusM = 0): Bounds {
+/** Returns the distance from `point` to the nearest edge of `bounds`, or 0 if it is inside. */
+export function estimatePointGapM(bounds: Bounds, { lat, lng }: Coordinates): number {
+  return toMeters(
+    Math.max(0, bounds[1] - lat, lat - bounds[3]),
+    Math.max(0, bounds[0] - lng, lng - bounds[2]),
+  );
+}
+
+export function createBounds({ lat, lng }: Coordinates, radiusM: number): Bounds {
   const latDegrees = radiusM / METERS_PER_LAT_DEGREE;
   const lngDegrees = radiusM / METERS_PER_LNG_DEGREE;
   return [lng - lngDegrees, lat - latDegrees, lng + lngDegrees, lat + latDegrees];
@@ -32,6 +44,17 @@ export function calculateBounds(points: readonly Coordinates[]): Bounds {
   const lats = points.map((point) => point.lat);
   const lngs = points.map((point) => point.lng);
   return [Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats)];
+}
+
+export function containsPoint(
+  geometry: Polygon | MultiPolygon,
+  { lat, lng }: Coordinates,
+): boolean {
+  return booleanPointInPolygon([lng, lat], geometry);
+}
+
+export function decodePath(encodedPolyline: string): Coordinates[] {
+  return decode(encodedPolyline).map(([lat, lng]) => ({ lat, lng }));
 }
 
 export function interpolatePoint(

@@ -1,9 +1,13 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-
 import type { BoroughId } from '../../../domain/boroughs';
 import type { Coordinates } from '../../../domain/geo';
 import type { PointLocation } from '../../../domain/place';
-import { createBounds, estimateDistanceM, estimateGapM, findNearest } from './geometry';
+import {
+  containsPoint,
+  createBounds,
+  estimateDistanceM,
+  estimatePointGapM,
+  findNearest,
+} from './geometry';
 import type { AreaData, Outline, ReferencePoint } from './types';
 
 const MAX_REFERENCE_DISTANCE_M = 8000;
@@ -16,11 +20,9 @@ const REFERENCE_TOLERANCE_FACTOR = 2;
 export type Locator = (point: Coordinates) => PointLocation | null;
 
 function findOutline(outlines: readonly Outline[], point: Coordinates): Outline | undefined {
-  const pointBounds = createBounds(point);
   return outlines.find(
     ({ bounds, geometry }) =>
-      estimateGapM(bounds, pointBounds) === 0 &&
-      booleanPointInPolygon([point.lng, point.lat], geometry),
+      estimatePointGapM(bounds, point) === 0 && containsPoint(geometry, point),
   );
 }
 

@@ -15,11 +15,13 @@ interface FeatureBase {
   names: string[];
   borough: BoroughId;
   bounds: Bounds;
+  /** True for a main road, a Metro station and a neighborhood that the whole city knows. */
+  isProminent: boolean;
 }
 
 export interface StreetFeature extends FeatureBase {
   kind: 'street';
-  isMainRoad: boolean;
+
   /** Encoded polylines. */
   paths: string[];
   /** Sparse, and some are wrong. */
@@ -30,6 +32,8 @@ export interface AreaFeature extends FeatureBase {
   /** A district is an everyday name for several neighborhoods, such as Narvarte. */
   kind: 'borough' | 'district' | 'neighborhood' | 'postalCode' | 'landmark' | 'station';
   center: Coordinates;
+  /** The outline, if a city data pack has one. */
+  geometry: Polygon | MultiPolygon | null;
 }
 
 export type Feature = StreetFeature | AreaFeature;

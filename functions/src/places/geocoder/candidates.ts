@@ -1,154 +1,92 @@
-import type { Coordinates } from '../../../../domain/geo';
-import type { PlacePrecision } from '../../../../domain/place';
-import { createBounds, estimateGapM } from '../geometry';
-import type { Bounds, Feature, StreetFeature } from '../types';
-import { EXTRA_NAME_COST, findSupports, type AreaReading, type Support } from './context';
-import type { NameMatch, WeightedToken } from './matches';
-import { hasOverlap, isHouseNumber, type Span } from './query';
+import { estimateGapM } from '../geometry';
+import type { StreetFeature } from '../types';
+import { gatherEvidence, type HouseNumberIndex } from './houseNumbers';
 import {
-  findCorner,
-  findHouseNumber,
-  findStreetMidpoint,
-  MAX_CORNER_GAP_M,
-} from './streetPosition';
+  interpretQuery,
+  type Candidate,
+  type Interpretation,
+  type MatchedQuery,
+} from './interpretation';
+import type { NameMatch } from './matches';
+import { hasOverlap } from './query';
+import { findCorner, findStreetPoint, MAX_CORNER_GAP_M } from './streetPosition';
 
-const SHORTLIST_SIZE = 40;
-const LOCATED_NUMBER_BONUS = 0.3;
+const SHORTLIST_SIZE = 14;
+// Longer, since a street ranks without its cross street until its corner is found.
+const CORNER_SHORTLIST_SIZE = 40;
+const MAX_NUMBER_BONUS = 0.2;
+const HALF_BONUS_EVIDENCE = 3;
 
-// Small enough to only break ties between equal matches.
-const KIND_PRIORS: Record<Feature['kind'], number> = {
-  borough: 0.12,
-  district: 0.07,
-  neighborhood: 0.06,
-  landmark: 0.06,
-  station: 0.03,
-  postalCode: 0.02,
-  street: 0,
-};
-const MAIN_ROAD_PRIOR = 0.02;
-const CITY_CENTER_PRIOR = 0.08;
-const CITY_CENTER_BOUNDS = createBounds({ lat: 19.41, lng: -99.165 });
-const HALF_PRIOR_DISTANCE_M = 8000;
-
-/** The query with everything that its words may name. */
-export interface MatchedQuery {
-  tokens: readonly WeightedToken[];
-  matches: readonly NameMatch[];
-  areaReadings: readonly AreaReading[];
+function canBeCrossStreet(base: Interpretation, crossMatch: NameMatch): boolean {
+  const isUsed = base.spans.some((span) => hasOverlap(span, crossMatch));
+  return (
+    !isUsed &&
+    base.supports.every(
+      ({ match, score }) => !hasOverlap(match, crossMatch) || score < crossMatch.score,
+    )
+  );
 }
 
-/** One reading of the query: a feature, and the areas that the remaining words name around it. */
-interface Interpretation {
-  match: NameMatch;
-  feature: Feature;
-  /** The spans read as the feature, its house number and its cross street. */
-  spans: Span[];
-  supports: Support[];
-  score: number;
-}
-
-export interface Candidate extends Interpretation {
-  point: Coordinates;
-  precision: PlacePrecision;
-  label: string;
-}
-
-function calculatePrior(feature: Feature): number {
-  const distanceM = estimateGapM(feature.bounds, CITY_CENTER_BOUNDS);
-  const roadPrior = feature.kind === 'street' && feature.isMainRoad ? MAIN_ROAD_PRIOR : 0;
-  const centerPrior = CITY_CENTER_PRIOR / (1 + distanceM / HALF_PRIOR_DISTANCE_M);
-  return KIND_PRIORS[feature.kind] + roadPrior + centerPrior;
-}
-
-function getHouseNumberToken({ tokens }: MatchedQuery, match: NameMatch) {
-  const token = tokens[match.end];
-  return match.kind === 'street' && isHouseNumber(token) ? token : undefined;
-}
-
-function interpretAt(
-  query: MatchedQuery,
-  { match, feature }: Pick<Interpretation, 'match' | 'feature'>,
-  bounds: Bounds,
-  crossMatch?: NameMatch,
-): Interpretation {
-  const numberToken = getHouseNumberToken(query, match);
-  const spans: Span[] = [{ start: match.start, end: numberToken ? match.end + 1 : match.end }];
-  let score = match.score + (numberToken?.weight ?? 0) * match.quality + calculatePrior(feature);
-  if (crossMatch) {
-    spans.push(crossMatch);
-    score += crossMatch.score - EXTRA_NAME_COST;
-  }
-
-  const supports = findSupports(query.areaReadings, feature, bounds, spans);
-  for (const support of supports) score += support.score;
-  return { match, feature, spans, supports, score };
-}
-
-function locateCorners(query: MatchedQuery, base: Interpretation, street: StreetFeature) {
+function locateCorners(query: MatchedQuery, base: Interpretation, crossMatch: NameMatch) {
   const corners: Candidate[] = [];
-  for (const crossMatch of query.matches) {
-    if (crossMatch.kind !== 'street') continue;
-    if (base.spans.some((span) => hasOverlap(span, crossMatch))) continue;
-    const isBetterReadAsArea = base.supports.some(
-      ({ match, score }) => hasOverlap(match, crossMatch) && score >= crossMatch.score,
-    );
-    if (isBetterReadAsArea) continue;
+  const street = base.feature;
+  if (street.kind !== 'street') return corners;
 
-    for (const cross of crossMatch.features) {
-      if (estimateGapM(street.bounds, cross.bounds) > MAX_CORNER_GAP_M) continue;
-      if (cross.kind !== 'street' || cross.label === street.label) continue;
-      const point = findCorner(street, cross);
-      if (!point) continue;
+  for (const cross of crossMatch.features) {
+    if (estimateGapM(street.bounds, cross.bounds) > MAX_CORNER_GAP_M) continue;
+    if (cross.kind !== 'street' || cross.label === street.label) continue;
+    const point = findCorner(street, cross);
+    if (!point) continue;
 
-      const [first, second] =
-        base.match.start < crossMatch.start ? [street, cross] : [cross, street];
-      corners.push({
-        ...interpretAt(query, base, createBounds(point), crossMatch),
-        point,
-        precision: 'corner',
-        label: `${first.label} y ${second.label}`,
-      });
+    const [first, second] = base.match.start < crossMatch.start ? [street, cross] : [cross, street];
+    corners.push({
+      ...interpretQuery(query, base, point, crossMatch),
+      point,
+      precision: 'corner',
+      label: `${first.label} y ${second.label}`,
+    });
+  }
+  return corners;
+}
+
+function findCornerCandidates(query: MatchedQuery, interpretations: readonly Interpretation[]) {
+  const streetMatches = query.matches.filter(
+    ({ kind, startsPhrase }) => kind === 'street' && startsPhrase,
+  );
+  const corners: Candidate[] = [];
+  for (const base of interpretations.filter(({ match }) => streetMatches.includes(match))) {
+    for (const crossMatch of streetMatches) {
+      if (canBeCrossStreet(base, crossMatch))
+        corners.push(...locateCorners(query, base, crossMatch));
     }
   }
   return corners;
 }
 
-function locateOnStreet(query: MatchedQuery, base: Interpretation, street: StreetFeature) {
-  const candidates = locateCorners(query, base, street);
-  const number = getHouseNumberToken(query, base.match)?.term;
+function locateOnStreet(
+  query: MatchedQuery,
+  base: Interpretation,
+  street: StreetFeature,
+  houseNumberIndex: HouseNumberIndex,
+): Candidate | null {
+  const { houseNumber, supports } = base;
+  const evidence =
+    houseNumber === null ? null : gatherEvidence(houseNumberIndex, street, houseNumber);
+  const area = supports.find((support) => support.area.kind !== 'borough')?.area;
+  const point = findStreetPoint(street, area, evidence);
+  if (!point) return null;
 
-  const numberPoint = number && findHouseNumber(street, Number(number));
-  if (numberPoint) {
-    const interpretation = interpretAt(query, base, createBounds(numberPoint));
-    candidates.push({
-      ...interpretation,
-      score: interpretation.score + LOCATED_NUMBER_BONUS,
-      point: numberPoint,
-      precision: 'houseNumber',
-      label: `${street.label} ${number}`,
-    });
-  }
-
-  const area = base.supports.find((support) => support.area.kind !== 'borough')?.area;
-  const midpoint = findStreetMidpoint(street, area);
-  if (midpoint) {
-    const interpretation = interpretAt(query, base, createBounds(midpoint));
-    candidates.push({
-      ...interpretation,
-      point: midpoint,
-      precision: 'street',
-      label: street.label,
-    });
-  }
-  return candidates;
-}
-
-function locateInterpretation(query: MatchedQuery, interpretation: Interpretation): Candidate[] {
-  const { feature } = interpretation;
-  if (feature.kind === 'street') return locateOnStreet(query, interpretation, feature);
-
-  const precision = feature.kind === 'district' ? 'neighborhood' : feature.kind;
-  return [{ ...interpretation, point: feature.center, precision, label: feature.label }];
+  const interpretation = interpretQuery(query, base, point);
+  const evidenceScore = evidence?.scorePoint(point) ?? 0;
+  const bonus = (MAX_NUMBER_BONUS * evidenceScore) / (evidenceScore + HALF_BONUS_EVIDENCE);
+  const isNumberConfirmed = evidence?.confirmsPoint(point);
+  return {
+    ...interpretation,
+    score: interpretation.score + bonus,
+    point,
+    precision: isNumberConfirmed ? 'houseNumber' : 'street',
+    label: isNumberConfirmed ? `${street.label} ${houseNumber}` : street.label,
+  };
 }
 
 function compareByScore(first: Interpretation, second: Interpretation): number {
@@ -159,13 +97,26 @@ function compareByScore(first: Interpretation, second: Interpretation): number {
  * Returns candidates, best first. Every matched feature is scored by its bounding box, and only
  * the best are scored again at an exact point, which costs more.
  */
-export function rankCandidates(query: MatchedQuery): Candidate[] {
-  return query.matches
-    .flatMap((match) =>
-      match.features.map((feature) => interpretAt(query, { match, feature }, feature.bounds)),
-    )
-    .sort(compareByScore)
-    .slice(0, SHORTLIST_SIZE)
-    .flatMap((interpretation) => locateInterpretation(query, interpretation))
-    .sort(compareByScore);
+export function rankCandidates(
+  query: MatchedQuery,
+  houseNumberIndex: HouseNumberIndex,
+): Candidate[] {
+  const interpretations: Interpretation[] = [];
+  for (const match of query.matches) {
+    for (const feature of match.features) {
+      interpretations.push(interpretQuery(query, { match, feature }, null));
+    }
+  }
+  interpretations.sort(compareByScore);
+
+  const located = interpretations.slice(0, SHORTLIST_SIZE).flatMap((base): Candidate | [] => {
+    const { feature } = base;
+    if (feature.kind === 'street')
+      return locateOnStreet(query, base, feature, houseNumberIndex) ?? [];
+
+    const precision = feature.kind === 'district' ? 'neighborhood' : feature.kind;
+    return { ...base, point: feature.center, precision, label: feature.label };
+  });
+  const corners = findCornerCandidates(query, interpretations.slice(0, CORNER_SHORTLIST_SIZE));
+  return [...located, ...corners].sort(compareByScore);
 }

@@ -1,62 +1,92 @@
-import { estimateGapM } from '../geometry';
-import type { AreaFeature, Bounds, Feature } from '../types';
+import type { Coordinates } from '../../../../domain/geo';
+import { containsPoint, estimatePointGapM } from '../geometry';
+import type { AreaFeature, Feature } from '../types';
 import type { NameMatch } from './matches';
 import { hasOverlap, type Span } from './query';
 
 /** The gap at which a neighborhood counts half. People often name the one next to theirs. */
-const HALF_SUPPORT_GAP_M = 700;
-const MIN_PROXIMITY = 0.1;
+const HALF_SUPPORT_GAP_M = 450;
+const MAX_SUPPORT_GAP_M = 2500;
+/** Assumed for a point that is inside an area's bounding box but outside its outline. */
+const OUTSIDE_OUTLINE_GAP_M = 200;
 /** Makes one long name beat two short ones made of the same words. */
 export const EXTRA_NAME_COST = 0.08;
 
-/** An area that the query names, and that contains a candidate or is close to it. */
-export interface Support {
-  match: NameMatch;
-  area: AreaFeature;
-  score: number;
-}
-
-/** A match with one of its features. */
+/** A match with one of the areas that bear its name. */
 export interface AreaReading {
   match: NameMatch;
   area: AreaFeature;
 }
 
-function calculateProximity(bounds: Bounds, area: AreaFeature): number {
-  return 1 / (1 + (estimateGapM(bounds, area.bounds) / HALF_SUPPORT_GAP_M) ** 2);
+/** An area that the query names, and that contains a candidate or is close to it. */
+export interface Support extends AreaReading {
+  score: number;
 }
 
-/** Returns the best areas that the words outside `usedSpans` name around `feature` at `bounds`. */
+export function listAreaReadings(matches: readonly NameMatch[]): AreaReading[] {
+  const readings: AreaReading[] = [];
+  for (const match of matches) {
+    for (const area of match.features) {
+      if (area.kind !== 'street') readings.push({ match, area });
+    }
+  }
+  return readings;
+}
+
+export function estimateAreaGapM(area: AreaFeature, point: Coordinates): number {
+  const gapM = estimatePointGapM(area.bounds, point);
+  if (!area.geometry) return gapM;
+  return gapM === 0 && containsPoint(area.geometry, point) ? 0 : gapM + OUTSIDE_OUTLINE_GAP_M;
+}
+
+/** Takes the best options whose words are still unused, and at most one borough. */
+function selectDisjoint(options: readonly Support[], usedSpans: readonly Span[]): Support[] {
+  const selected: Support[] = [];
+  for (const option of [...options].sort((first, second) => second.score - first.score)) {
+    const hasConflict =
+      usedSpans.some((span) => hasOverlap(span, option.match)) ||
+      selected.some(
+        ({ match, area }) =>
+          hasOverlap(match, option.match) ||
+          (area.kind === 'borough' && option.area.kind === 'borough'),
+      );
+    if (option.score > 0 && !hasConflict) selected.push(option);
+  }
+  return selected;
+}
+
+/** Returns the best areas around `feature` that the words outside `usedSpans` name. */
 export function findSupports(
   readings: readonly AreaReading[],
   feature: Feature,
-  bounds: Bounds,
   usedSpans: readonly Span[],
+  measureGapM: (area: AreaFeature) => number,
 ): Support[] {
   if (feature.kind === 'borough') return [];
 
   const options: Support[] = [];
-  // A street on a border is filed under one side, so a neighborhood beside it vouches for the other.
-  const boroughs = [feature.borough];
+  const otherBoroughs: Support[] = [];
   for (const { match, area } of readings) {
-    if (area.kind === 'borough') continue;
-    const proximity = calculateProximity(bounds, area);
-    if (proximity < MIN_PROXIMITY || usedSpans.some((span) => hasOverlap(span, match))) continue;
-    options.push({ match, area, score: match.score * proximity - EXTRA_NAME_COST });
-    if (proximity > 0.9) boroughs.push(area.borough);
-  }
-  for (const { match, area } of readings) {
-    if (area.kind === 'borough' && boroughs.includes(area.borough)) {
-      options.push({ match, area, score: match.score });
+    if (area.kind === 'borough') {
+      const list = area.borough === feature.borough ? options : otherBoroughs;
+      list.push({ match, area, score: match.score });
+      continue;
     }
+    const gapM = measureGapM(area);
+    if (gapM > MAX_SUPPORT_GAP_M) continue;
+    const proximity = 1 / (1 + (gapM / HALF_SUPPORT_GAP_M) ** 2);
+    options.push({ match, area, score: match.score * proximity - EXTRA_NAME_COST });
   }
 
-  const supports: Support[] = [];
-  const spans = [...usedSpans];
-  for (const option of options.sort((first, second) => second.score - first.score)) {
-    if (option.score <= 0 || spans.some((span) => hasOverlap(span, option.match))) continue;
-    supports.push(option);
-    spans.push(option.match);
-  }
-  return supports;
+  // A street on a border is filed under one side, so its neighborhood vouches for the other.
+  const supports = selectDisjoint(options, usedSpans);
+  const adjacentBorough = otherBoroughs.find((borough) =>
+    supports.some(
+      ({ match, area }) =>
+        area.borough === borough.area.borough &&
+        !hasOverlap(match, borough.match) &&
+        measureGapM(area) <= OUTSIDE_OUTLINE_GAP_M,
+    ),
+  );
+  return adjacentBorough ? selectDisjoint([...supports, adjacentBorough], usedSpans) : supports;
 }

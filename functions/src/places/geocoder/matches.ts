@@ -1,25 +1,16 @@
 import type { Feature } from '../types';
+import { CONTRADICTED_KIND_FACTOR, getKindFactor } from './kindFactor';
 import type { IndexedName, NameIndex } from './nameIndex';
-import { extendToPhrase, isHouseNumber, type Span, type Token } from './query';
+import { containsSpan, extendToPhrase, type Span, type Token } from './query';
 import { isNumeric } from './terms';
-import type { KindHint } from './vocabulary';
 
 /** People shorten `Doctor José María Vértiz` to `Vértiz`, but not to `José`. */
 const MIN_NAME_COVERAGE = 0.3;
 const JOINED_WORDS_SIMILARITY = 0.9;
-const CONTRADICTED_KIND_FACTOR = 0.4;
-const LATE_STREET_FACTOR = 0.5;
-
-/** For each kind: the hint that announces it, and how likely it is meant when there is no hint. */
-const KIND_RULES: Record<Feature['kind'], { hint: KindHint | null; defaultFactor: number }> = {
-  borough: { hint: 'borough', defaultFactor: 1 },
-  district: { hint: 'neighborhood', defaultFactor: 1 },
-  neighborhood: { hint: 'neighborhood', defaultFactor: 1 },
-  postalCode: { hint: null, defaultFactor: 1 },
-  landmark: { hint: null, defaultFactor: 1 },
-  station: { hint: 'station', defaultFactor: 0.8 },
-  street: { hint: 'street', defaultFactor: 0.75 },
-};
+/** Lets a name of common words, such as `Santa Fe`, count when it is all that a phrase says. */
+const WHOLE_PHRASE_BONUS = 0.3;
+/** A match this much worse than another reading of the same words is dropped. */
+const MIN_RIVAL_SCORE_RATIO = 0.5;
 
 export interface WeightedToken extends Token {
   weight: number;
@@ -34,13 +25,20 @@ export interface NameMatch extends Span {
   /** The share of the name that was typed, reduced by typos: 1 for an exact match. */
   quality: number;
   score: number;
+  /** False if the word before the match could belong to the same name. */
+  startsPhrase: boolean;
+  /** True if the words around the match announce another kind, as a house number does a street. */
+  isKindContradicted: boolean;
 }
 
 export function weighTokens(index: NameIndex, tokens: readonly Token[]): WeightedToken[] {
   return tokens.map((token, tokenIndex) => {
     const previous = tokens[tokenIndex - 1];
     const next = tokens[tokenIndex + 1];
-    const similarities = index.findSimilarTerms(token.term, { isPrefix: !next });
+    const similarities = index.findSimilarTerms(token.term, {
+      // The last word may be unfinished, and an unknown one abbreviated.
+      isPrefix: !next || !index.hasTerm(token.term),
+    });
 
     // `Linda Vista` also stands for `Lindavista`.
     const joinedTerms = [previous && previous.term + token.term, next && token.term + next.term];
@@ -50,22 +48,6 @@ export function weighTokens(index: NameIndex, tokens: readonly Token[]): Weighte
     }
     return { ...token, weight: index.getWeight(token.term), similarities };
   });
-}
-
-function findCandidateNames(index: NameIndex, tokens: readonly WeightedToken[]): IndexedName[] {
-  const matchedWeights = new Map<IndexedName, number>();
-  for (const term of new Set(tokens.flatMap((token) => [...token.similarities.keys()]))) {
-    const weight = index.getWeight(term);
-    for (const name of index.getNames(term)) {
-      matchedWeights.set(name, (matchedWeights.get(name) ?? 0) + weight);
-    }
-  }
-
-  const candidates: IndexedName[] = [];
-  matchedWeights.forEach((weight, name) => {
-    if (weight >= name.weight * MIN_NAME_COVERAGE) candidates.push(name);
-  });
-  return candidates;
 }
 
 function findNameTerm(name: IndexedName, token: WeightedToken): string | undefined {
@@ -86,25 +68,13 @@ function findSpans(name: IndexedName, tokens: readonly WeightedToken[]): Span[] 
   return spans;
 }
 
-/** Returns how well the words around `span` fit a name of `kind`, up to 1. */
-function getKindFactor(kind: Feature['kind'], tokens: readonly Token[], span: Span): number {
-  const phrase = extendToPhrase(tokens, span);
-  const hint = tokens[phrase.start]?.hint ?? (isHouseNumber(tokens[phrase.end]) ? 'street' : null);
-  const rule = KIND_RULES[kind];
-
-  if (hint && hint === rule.hint) return 1;
-  // In `Calle Uxmal Narvarte`, the hint does not reach the second name.
-  if (hint && (span.start === phrase.start || isHouseNumber(tokens[phrase.end]))) {
-    return CONTRADICTED_KIND_FACTOR;
-  }
-  return kind === 'street' && phrase.start > 0 ? LATE_STREET_FACTOR : rule.defaultFactor;
-}
-
 /** A number or an initial alone is a name only in `Calle 5`, and as a postal code. */
-function isNameLike(spanTokens: readonly Token[]): boolean {
+function isNameLike(spanTokens: readonly Token[], name: IndexedName): boolean {
   return spanTokens.some(
     ({ term, type, hint }) =>
-      hint === 'street' || type === 'postalCode' || (term.length > 1 && !isNumeric(term)),
+      (term.length > 1 && !isNumeric(term)) ||
+      type === 'postalCode' ||
+      (hint === 'street' && name.terms[0] === term),
   );
 }
 
@@ -115,7 +85,7 @@ function scoreSpan(
   span: Span,
 ): NameMatch | null {
   const spanTokens = tokens.slice(span.start, span.end);
-  if (!isNameLike(spanTokens)) return null;
+  if (!isNameLike(spanTokens, name)) return null;
 
   const matchedTerms: string[] = [];
   let typedWeight = 0;
@@ -129,24 +99,51 @@ function scoreSpan(
 
   const coverage = matchedTerms.reduce((sum, term) => sum + index.getWeight(term), 0) / name.weight;
   if (coverage < MIN_NAME_COVERAGE) return null;
+
+  const quality = coverage * (similarWeight / typedWeight);
+  const phrase = extendToPhrase(tokens, span);
+  const kindFactor = getKindFactor(name.kind, tokens, span);
+  const bonus = containsSpan(span, phrase) ? WHOLE_PHRASE_BONUS * quality : 0;
   return {
     start: span.start,
     end: span.end,
     kind: name.kind,
     features: name.features,
-    quality: coverage * (similarWeight / typedWeight),
-    score: similarWeight * ((1 + coverage) / 2) * getKindFactor(name.kind, tokens, span),
+    quality,
+    startsPhrase: span.start === phrase.start,
+    score: ((similarWeight * (1 + coverage)) / 2 + bonus) * kindFactor,
+    isKindContradicted: kindFactor === CONTRADICTED_KIND_FACTOR,
   };
 }
 
-/** Returns every way to read a part of the query as a known name. */
+function dropWeakMatches(matches: readonly NameMatch[]): NameMatch[] {
+  const bestBySpan = new Map<string, NameMatch>();
+  for (const match of matches) {
+    const key = `${match.start}:${match.end}`;
+    if (match.score > (bestBySpan.get(key)?.score ?? 0)) bestBySpan.set(key, match);
+  }
+
+  const rivals = [...bestBySpan.values()];
+  return matches.filter((match) =>
+    rivals.every(
+      (rival) => !containsSpan(rival, match) || match.score >= rival.score * MIN_RIVAL_SCORE_RATIO,
+    ),
+  );
+}
+
+/** Returns the likely ways to read a part of the query as a known name. */
 export function findNameMatches(index: NameIndex, tokens: readonly WeightedToken[]): NameMatch[] {
   const matches: NameMatch[] = [];
-  for (const name of findCandidateNames(index, tokens)) {
+  const terms = new Set(tokens.flatMap((token) => [...token.similarities.keys()]));
+  for (const name of index.findNames(terms, MIN_NAME_COVERAGE)) {
     for (const span of findSpans(name, tokens)) {
       const match = scoreSpan(index, name, tokens, span);
       if (match) matches.push(match);
     }
   }
-  return matches;
+  // An area may displace a street: hundreds are named after Benito Juárez. The reverse is not safe.
+  return [
+    ...dropWeakMatches(matches).filter((match) => match.kind === 'street'),
+    ...dropWeakMatches(matches.filter((match) => match.kind !== 'street')),
+  ];
 }

@@ -1,12 +1,16 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 import type { Feature } from '../types';
-import { isNumeric, toNameTerms } from './terms';
+import { isNumeric, toNameTerms, toTerm } from './terms';
+import { OPTIONAL_WORDS } from './vocabulary';
 
-const INITIAL_WEIGHT = 0.1;
-const MIN_PREFIX_LENGTH = 2;
+const OPTIONAL_TERMS = new Set(OPTIONAL_WORDS.map(toTerm));
+const OPTIONAL_TERM_WEIGHT = 0.1;
+const MIN_PREFIX_LENGTH = 3;
 const PREFIX_SIMILARITY = 0.7;
-const SIMILARITY_BY_EDIT_DISTANCE = [1, 0.7, 0.5];
+const SIMILARITY_BY_EDIT_DISTANCE = [1, 0.7, 0.55];
+// A term that is itself in the index is less likely to be a typo.
+const KNOWN_TERM_SIMILARITY_BY_EDIT_DISTANCE = [1, 0.6];
 
 /** A name with all the features of one kind that bear it. */
 export interface IndexedName {
@@ -18,11 +22,13 @@ export interface IndexedName {
 }
 
 export interface NameIndex {
-  getNames(term: string): readonly IndexedName[];
+  hasTerm(term: string): boolean;
   /** Returns how much `term` says about a place: near 0 if common, and 1 if unique or unknown. */
   getWeight(term: string): number;
   /** Returns the indexed terms that `term` may stand for, each with a similarity up to 1. */
   findSimilarTerms(term: string, options: { isPrefix: boolean }): Map<string, number>;
+  /** Returns the names of which `terms` make up at least `minCoverage`, by weight. */
+  findNames(terms: ReadonlySet<string>, minCoverage: number): IndexedName[];
 }
 
 function getMaxEditDistance(term: string): number {
@@ -30,43 +36,59 @@ function getMaxEditDistance(term: string): number {
   return term.length >= 5 ? 1 : 0;
 }
 
-function groupByName(features: readonly Feature[]): IndexedName[] {
-  const names = new Map<string, IndexedName>();
+function groupByName(features: readonly Feature[]): Omit<IndexedName, 'weight'>[] {
+  const termsByText = new Map<string, string[]>();
+  const groups = new Map<string, Omit<IndexedName, 'weight'>>();
   for (const feature of features) {
     for (const text of feature.names) {
-      const { kind } = feature;
-      const key = `${kind}:${text}`;
-      const name = names.get(key) ?? { kind, terms: toNameTerms(text), weight: 0, features: [] };
-      name.features.push(feature);
-      names.set(key, name);
+      const terms = termsByText.get(text) ?? toNameTerms(text);
+      termsByText.set(text, terms);
+
+      const key = `${feature.kind}:${terms.join(' ')}`;
+      const group = groups.get(key) ?? { kind: feature.kind, terms, features: [] };
+      group.features.push(feature);
+      groups.set(key, group);
     }
   }
-  return [...names.values()];
+  return [...groups.values()];
 }
 
 export function createNameIndex(features: readonly Feature[]): NameIndex {
-  const names = groupByName(features);
-  const namesByTerm = new Map<string, IndexedName[]>();
-  for (const name of names) {
-    for (const term of name.terms) {
-      const termNames = namesByTerm.get(term) ?? [];
-      termNames.push(name);
-      namesByTerm.set(term, termNames);
+  const groups = groupByName(features);
+  const nameIdsByTerm = new Map<string, number[]>();
+  groups.forEach(({ terms }, nameId) => {
+    for (const term of terms) {
+      const nameIds = nameIdsByTerm.get(term) ?? [];
+      nameIds.push(nameId);
+      nameIdsByTerm.set(term, nameIds);
     }
-  }
-  const termTree = SearchableMap.from(namesByTerm);
+  });
+  const termTree = SearchableMap.from(nameIdsByTerm);
+  const hasTerm = (term: string) => nameIdsByTerm.has(term);
 
   function getWeight(term: string): number {
-    if (term.length === 1 && !isNumeric(term)) return INITIAL_WEIGHT;
-    return 1 - Math.log(namesByTerm.get(term)?.length ?? 1) / Math.log(names.length);
+    const isInitial = term.length === 1 && !isNumeric(term);
+    if (isInitial || OPTIONAL_TERMS.has(term)) return OPTIONAL_TERM_WEIGHT;
+    return 1 - Math.log(nameIdsByTerm.get(term)?.length ?? 1) / Math.log(groups.length);
   }
+
+  const names = groups.map((group) => ({
+    kind: group.kind,
+    terms: group.terms,
+    features: group.features,
+    weight: group.terms.reduce((sum, term) => sum + getWeight(term), 0),
+  }));
 
   function findSimilarTerms(term: string, { isPrefix }: { isPrefix: boolean }) {
     if (isNumeric(term)) return new Map([[term, 1]]);
 
+    const similarityByDistance = hasTerm(term)
+      ? KNOWN_TERM_SIMILARITY_BY_EDIT_DISTANCE
+      : SIMILARITY_BY_EDIT_DISTANCE;
+    const maxDistance = Math.min(getMaxEditDistance(term), similarityByDistance.length - 1);
     const similarities = new Map<string, number>();
-    for (const [candidate, [, distance]] of termTree.fuzzyGet(term, getMaxEditDistance(term))) {
-      similarities.set(candidate, SIMILARITY_BY_EDIT_DISTANCE[distance] ?? 0);
+    for (const [candidate, [, distance]] of termTree.fuzzyGet(term, maxDistance)) {
+      similarities.set(candidate, similarityByDistance[distance] ?? 0);
     }
     if (isPrefix && term.length >= MIN_PREFIX_LENGTH) {
       for (const candidate of termTree.atPrefix(term).keys()) {
@@ -76,8 +98,20 @@ export function createNameIndex(features: readonly Feature[]): NameIndex {
     return similarities;
   }
 
-  for (const name of names) {
-    name.weight = name.terms.reduce((sum, term) => sum + getWeight(term), 0);
+  function findNames(terms: ReadonlySet<string>, minCoverage: number): IndexedName[] {
+    const matchedWeights = new Float32Array(names.length);
+    const found = new Set<IndexedName>();
+    for (const term of terms) {
+      const weight = getWeight(term);
+      for (const nameId of nameIdsByTerm.get(term) ?? []) {
+        const matchedWeight = (matchedWeights[nameId] ?? 0) + weight;
+        matchedWeights[nameId] = matchedWeight;
+        const name = names[nameId];
+        if (name && matchedWeight >= name.weight * minCoverage) found.add(name);
+      }
+    }
+    return [...found];
   }
-  return { getNames: (term) => namesByTerm.get(term) ?? [], getWeight, findSimilarTerms };
+
+  return { hasTerm, getWeight, findSimilarTerms, findNames };
 }

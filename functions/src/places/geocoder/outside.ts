@@ -1,13 +1,15 @@
-import { isAlcaldia } from '../../../../domain/boroughs';
-import type { Candidate } from './candidates';
-import type { Span, Token } from './query';
+import type { Candidate, MatchedQuery } from './interpretation';
+import type { NameMatch } from './matches';
+import { containsSpan, type Span, type Token } from './query';
 import { toTerm } from './terms';
+import { CITY_QUALIFIERS } from './vocabulary';
 
-const DOWNTOWN_TERM = toTerm('centro');
+const EXACT_QUALITY = 0.99;
+const QUALIFIER_TERMS = new Set(CITY_QUALIFIERS.map(toTerm));
 
 /** Returns the spans of the outside cities and states that end the query, last first. */
 function findTrailingNames(outsideNames: readonly string[][], tokens: readonly Token[]): Span[] {
-  const end = tokens.at(-1)?.term === DOWNTOWN_TERM ? tokens.length - 1 : tokens.length;
+  const end = tokens.findLastIndex((token) => !QUALIFIER_TERMS.has(token.term)) + 1;
   const starts = outsideNames
     .filter((terms) =>
       terms.every((term, index) => tokens[end - terms.length + index]?.term === term),
@@ -16,39 +18,38 @@ function findTrailingNames(outsideNames: readonly string[][], tokens: readonly T
   if (starts.length === 0) return [];
 
   const start = Math.min(...starts);
-  const hint = tokens[start]?.hint;
-  if (hint && hint !== 'borough') return [];
+  if (tokens.slice(start).some(({ hint }) => hint && hint !== 'borough')) return [];
   return [{ start, end }, ...findTrailingNames(outsideNames, tokens.slice(0, start))];
 }
 
-/** Returns true if `candidate` reads `span` as a local area, or as part of a longer name. */
-function hasLocalReading(candidate: Candidate, span: Span): boolean {
-  const readings = [{ match: candidate.match, area: candidate.feature }, ...candidate.supports];
-  return readings.some(({ match, area }) => {
-    if (match.start > span.start || match.end < span.end) return false;
-    if (match.start < span.start) return true;
-    if (area.kind === 'street') return false;
-    return match.quality > 0.99 && (isAlcaldia(area.borough) || readings.length > 1);
-  });
+function isExactReading(match: NameMatch, span: Span): boolean {
+  return containsSpan(match, span) && match.quality >= EXACT_QUALITY;
 }
 
 /**
  * Returns true if the query ends in a city or state outside the service area. Many streets bear
  * those names, so `Puebla` and `Juárez 10, Puebla` do, while `Puebla 10` and `Calle Puebla` do not.
  */
-export function namesOutsidePlace(
+export function endsInOutsidePlace(
   outsideNames: readonly string[][],
-  tokens: readonly Token[],
+  { tokens, matches }: MatchedQuery,
   bestCandidate: Candidate | undefined,
 ): boolean {
   const [span, ...earlierSpans] = findTrailingNames(outsideNames, tokens);
   if (!span) return false;
+
+  const endsLocalName = matches.some(
+    (match) => match.start < span.start && isExactReading(match, span),
+  );
+  if (endsLocalName) return false;
   if (earlierSpans.length > 0) return true;
 
-  // In `Río Lerma`, the last word only ends a street's name.
-  const precedingTokens = tokens.slice(0, span.start);
+  // In `Río Lerma`, the last word is part of a street's name, even if the street is unknown.
   const isSeparateName =
     tokens[span.start]?.startsClause ||
-    precedingTokens.some(({ type, term }) => type !== 'word' || term === DOWNTOWN_TERM);
-  return Boolean(isSeparateName) && !(bestCandidate && hasLocalReading(bestCandidate, span));
+    tokens
+      .slice(0, span.start)
+      .some(({ type, term }) => type !== 'word' || QUALIFIER_TERMS.has(term));
+  const namesLocalArea = bestCandidate?.supports.some(({ match }) => isExactReading(match, span));
+  return Boolean(isSeparateName && !namesLocalArea);
 }

@@ -1,5 +1,6 @@
 import { findMinimum } from '../geometry';
 import type { Feature, PostalCodeRange } from '../types';
+import type { Candidate } from './interpretation';
 import type { NameMatch } from './matches';
 import type { Token } from './query';
 
@@ -15,7 +16,14 @@ function findRange(ranges: readonly PostalCodeRange[], postalCode: string) {
   );
 }
 
-export function hasOutsidePostalCode(ranges: readonly PostalCodeRange[], tokens: readonly Token[]) {
+/** A code counts as a typo if the rest of the query names a place and its borough. */
+export function hasOutsidePostalCode(
+  ranges: readonly PostalCodeRange[],
+  tokens: readonly Token[],
+  bestCandidate: Candidate | undefined,
+): boolean {
+  if (bestCandidate?.supports.some(({ area }) => area.kind === 'borough')) return false;
+
   const postalCodes = tokens.filter((token) => token.type === 'postalCode');
   return postalCodes.length > 0 && postalCodes.every(({ term }) => !findRange(ranges, term));
 }
@@ -35,6 +43,8 @@ export function findPostalRangeMatches(
       kind: 'borough',
       features: boroughs.filter(({ borough }) => borough === range.borough),
       quality: 1,
+      startsPhrase: true,
+      isKindContradicted: false,
       score: POSTAL_RANGE_SCORE,
     };
   });

@@ -14,7 +14,7 @@ const UNIT_PATTERN =
   /\b(?:(?<!circuito |cto\.? )interior|int|departamento|depto|dpto|depa?|piso|edificio|edif|local|manzana|mza?|lote|lte?)(?:[ .#-]*[a-z]?-?\d+(?:-?[a-z])?|[ .-]+[a-z])\b|\b[ml][.-]\d+|\bs\/n\b|\bsin numero\b/g;
 const POSTAL_CODE_PATTERN = /(?:\bc\.? ?p|\bcodigo postal)[ .:]*(\d{4,5})\b|\b(\d{5})\b/g;
 const NUMBER_SIGN_PATTERN = /(?:\b(?:numero|num|nro|no|n)|#)[^a-z0-9,]*(?=\d)/g;
-const STREET_SEPARATOR_PATTERN = / (?:y|con) |&|\/|(?<=[a-z]{2}) ?- ?(?=[a-z]{2})/g;
+const STREET_SEPARATOR_PATTERN = / (?:y|con) (?=[a-z])|&|\/|(?<=[a-z]{2}) ?- ?(?=[a-z]{2})/g;
 const CLAUSE_SEPARATOR_PATTERN = /[,;()]/;
 const NUMBER_SIGN = 'numero';
 
@@ -66,6 +66,7 @@ export function parseQuery(text: string): Query {
     .replace(CITY_PATTERN, ',')
     .replace(STATE_OR_COUNTRY_PATTERN, ',')
     .replace(UNIT_PATTERN, ',')
+    .replace(/\bdel\./g, 'delegacion ')
     .replace(POSTAL_CODE_PATTERN, (_, labeled, bare) => `,${(labeled ?? bare).padStart(5, '0')},`)
     .replace(NUMBER_SIGN_PATTERN, ` ${NUMBER_SIGN} `)
     .replace(STREET_SEPARATOR_PATTERN, ' esquina ')
@@ -90,6 +91,10 @@ export interface Span {
 
 export function hasOverlap(first: Span, second: Span): boolean {
   return first.start < second.end && second.start < first.end;
+}
+
+export function containsSpan(outer: Span, inner: Span): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
 }
 
 /** Extends `span` to the words around it, as far as a comma, a number or a hint. */

@@ -1,30 +1,28 @@
-import { decode } from '@mapbox/polyline';
-
 import type { Coordinates } from '../../../../domain/geo';
 import {
-  createBounds,
+  decodePath,
   estimateDistanceM,
-  estimateGapM,
+  estimatePointGapM,
   findMinimum,
   findNearest,
   interpolatePoint,
 } from '../geometry';
-import type { AreaFeature, Bounds, HouseNumber, StreetFeature } from '../types';
+import type { AreaFeature, Bounds, StreetFeature } from '../types';
+import { estimateAreaGapM } from './context';
+import type { HouseNumberEvidence } from './houseNumbers';
 
 const SAMPLE_SPACING_M = 20;
 /** Streets that meet need not share a vertex, and a side street stops short of a wide avenue. */
-export const MAX_CORNER_GAP_M = 60;
-const ANCHOR_COUNT = 5;
-const MAX_METERS_PER_NUMBER = 8;
-const ANCHOR_TOLERANCE_M = 150;
-const MAX_INTERPOLATED_NUMBER_GAP = 600;
-const MAX_EXTRAPOLATED_NUMBER_GAP = 60;
+export const MAX_CORNER_GAP_M = 90;
+// In the units of a house number's evidence.
+const COST_PER_METER_OUTSIDE_AREA = 0.01;
+const COST_PER_METER_FROM_MIDDLE = 0.0005;
 
 /** Returns closely spaced points along `street`. */
 function sampleStreet(street: StreetFeature): Coordinates[] {
   const samples: Coordinates[] = [];
   for (const path of street.paths) {
-    const vertices = decode(path).map(([lat, lng]) => ({ lat, lng }));
+    const vertices = decodePath(path);
     vertices.forEach((vertex, index) => {
       const next = vertices[index + 1] ?? vertex;
       const stepCount = Math.max(1, Math.ceil(estimateDistanceM(vertex, next) / SAMPLE_SPACING_M));
@@ -37,7 +35,7 @@ function sampleStreet(street: StreetFeature): Coordinates[] {
 }
 
 function filterNear<Point extends Coordinates>(points: Point[], bounds: Bounds, maxGapM: number) {
-  return points.filter((point) => estimateGapM(createBounds(point), bounds) <= maxGapM);
+  return points.filter((point) => estimatePointGapM(bounds, point) <= maxGapM);
 }
 
 function calculateCentroid(points: readonly Coordinates[]): Coordinates {
@@ -47,16 +45,31 @@ function calculateCentroid(points: readonly Coordinates[]): Coordinates {
   };
 }
 
-/** Returns the middle of the part of `street` that is in `area`, or else its point nearest to it. */
-export function findStreetMidpoint(street: StreetFeature, area: AreaFeature | undefined) {
-  const samples = sampleStreet(street);
-  if (!area) return findNearest(samples, calculateCentroid(samples));
-
-  const samplesInArea = filterNear(samples, area.bounds, 0);
-  return findNearest(
-    samples,
-    samplesInArea.length > 0 ? calculateCentroid(samplesInArea) : area.center,
+/**
+ * Returns the likeliest point of `street`, given the area and the house number that were typed.
+ * With no evidence, that is the middle of the part in the area.
+ */
+export function findStreetPoint(
+  street: StreetFeature,
+  area: AreaFeature | undefined,
+  evidence: HouseNumberEvidence | null,
+): Coordinates | undefined {
+  const samples = sampleStreet(street).map((point) => ({
+    point,
+    gapM: area ? estimateAreaGapM(area, point) : 0,
+  }));
+  const minGapM = findMinimum(samples, ({ gapM }) => gapM)?.gapM;
+  const middle = calculateCentroid(
+    samples.filter(({ gapM }) => gapM === minGapM).map(({ point }) => point),
   );
+
+  return findMinimum(
+    samples,
+    ({ point, gapM }) =>
+      gapM * COST_PER_METER_OUTSIDE_AREA +
+      estimateDistanceM(point, middle) * COST_PER_METER_FROM_MIDDLE -
+      (evidence?.scorePoint(point) ?? 0),
+  )?.point;
 }
 
 /** Returns where two streets meet, or undefined if they do not. */
@@ -70,36 +83,4 @@ export function findCorner(first: StreetFeature, second: StreetFeature): Coordin
 
   const corner = findMinimum(firstSamples, measureGapM);
   return corner && measureGapM(corner) <= MAX_CORNER_GAP_M ? corner : undefined;
-}
-
-function areConsistent(first: HouseNumber, second: HouseNumber): boolean {
-  const maxDistanceM =
-    Math.abs(first.number - second.number) * MAX_METERS_PER_NUMBER + ANCHOR_TOLERANCE_M;
-  return estimateDistanceM(first, second) <= maxDistanceM;
-}
-
-/** Returns the known numbers closest to `number`, closest first, without those that disagree. */
-function selectAnchors(houseNumbers: readonly HouseNumber[], number: number): HouseNumber[] {
-  const sorted = [...houseNumbers].sort(
-    (first, second) => Math.abs(first.number - number) - Math.abs(second.number - number),
-  );
-  const closest = sorted.slice(0, ANCHOR_COUNT);
-  const mostConsistent = findMinimum(
-    closest,
-    (anchor) => closest.filter((other) => !areConsistent(anchor, other)).length,
-  );
-  return mostConsistent ? sorted.filter((anchor) => areConsistent(anchor, mostConsistent)) : [];
-}
-
-/** Estimates where `number` is on `street`. Returns undefined if no known number is close to it. */
-export function findHouseNumber(street: StreetFeature, number: number): Coordinates | undefined {
-  const anchors = selectAnchors(street.houseNumbers, number);
-  const lower = anchors.find((anchor) => anchor.number <= number);
-  const upper = anchors.find((anchor) => anchor.number > number);
-
-  if (lower && upper && upper.number - lower.number <= MAX_INTERPOLATED_NUMBER_GAP) {
-    const fraction = (number - lower.number) / (upper.number - lower.number);
-    return findNearest(sampleStreet(street), interpolatePoint(lower, upper, fraction));
-  }
-  return anchors.find((anchor) => Math.abs(anchor.number - number) <= MAX_EXTRAPOLATED_NUMBER_GAP);
 }

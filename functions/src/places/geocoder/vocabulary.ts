@@ -93,3 +93,15 @@ export const PHONETIC_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/y/g, 'i'],
   [/([a-z])\1/g, '$1'],
 ];
+
+/** Titles and generic words of official names, which people leave out. */
+export const OPTIONAL_WORDS =
+  'paseo general licenciado ingeniero profesor presidente gobernador pueblo barrio seccion unidad habitacional conjunto'.split(
+    ' ',
+  );
+
+/** May follow the name of another city, as in `Guadalajara, Jal.`, but alone name nothing outside. */
+export const CITY_QUALIFIERS =
+  'centro guerrero hidalgo morelos ags b c coah chih gro gto hgo jal l mex mich mor n oax pue qro slp tlax ver yuc'.split(
+    ' ',
+  );

@@ -1,0 +1,72 @@
+import type { Place } from '../../../../domain/place';
+import type { Locator } from '../locator';
+import type { Candidate } from './interpretation';
+import type { WeightedToken } from './matches';
+import { extendToPhrase } from './query';
+
+const MAX_PLACE_COUNT = 6;
+const MIN_SCORE_RATIO = 0.55;
+const MAX_SCORE_DEFICIT = 0.5;
+const MIN_EXPLAINED_RATIO = 0.45;
+const MIN_STANDALONE_QUALITY = 0.65;
+const COORDINATE_DECIMALS = 5;
+
+function findExplainedTokens({ spans, supports }: Candidate, tokens: readonly WeightedToken[]) {
+  const explainedSpans = [...spans, ...supports.map((support) => support.match)];
+  return tokens.filter((_, index) =>
+    explainedSpans.some(({ start, end }) => start <= index && index < end),
+  );
+}
+
+function sumWeights(tokens: readonly WeightedToken[]): number {
+  return tokens.reduce((sum, token) => sum + token.weight, 0);
+}
+
+/** Rejects a candidate that shares only a word with what was typed: `Lago Sur` for `Lago Garda`. */
+export function isPlausible(candidate: Candidate, tokens: readonly WeightedToken[]): boolean {
+  const { match } = candidate;
+  // The words beside a whole area name may be a street that is not in the gazetteer.
+  const isWholeAreaName = match.kind !== 'street' && match.quality >= MIN_STANDALONE_QUALITY;
+  if (isWholeAreaName && !match.isKindContradicted) return true;
+
+  const { start, end } = extendToPhrase(tokens, match);
+  const phraseTokens = tokens.slice(start, end);
+  const explainedTokens = findExplainedTokens(candidate, tokens).filter((token) =>
+    phraseTokens.includes(token),
+  );
+  return sumWeights(explainedTokens) >= sumWeights(phraseTokens) * MIN_EXPLAINED_RATIO;
+}
+
+function toPlace({ feature, point, precision, label }: Candidate, locatePoint: Locator): Place {
+  const location = feature.kind === 'street' ? locatePoint(point) : null;
+  return {
+    label: location?.neighborhood ? `${label}, ${location.neighborhood}` : label,
+    lat: Number(point.lat.toFixed(COORDINATE_DECIMALS)),
+    lng: Number(point.lng.toFixed(COORDINATE_DECIMALS)),
+    borough: location?.borough ?? feature.borough,
+    precision,
+  };
+}
+
+/** Returns the best candidate, and the rivals that score about as well and explain as many words. */
+export function selectPlaces(
+  candidates: readonly Candidate[],
+  tokens: readonly WeightedToken[],
+  locatePoint: Locator,
+): Place[] {
+  const [best] = candidates;
+  if (!best) return [];
+
+  const minScore = Math.max(best.score * MIN_SCORE_RATIO, best.score - MAX_SCORE_DEFICIT);
+  const minExplainedCount = findExplainedTokens(best, tokens).length;
+  const places = new Map<string, Place>();
+  for (const candidate of candidates) {
+    if (candidate.score < minScore || places.size === MAX_PLACE_COUNT) break;
+    if (findExplainedTokens(candidate, tokens).length < minExplainedCount) continue;
+
+    const place = toPlace(candidate, locatePoint);
+    const key = `${place.label}:${place.precision}:${place.borough}`;
+    if (!places.has(key)) places.set(key, place);
+  }
+  return [...places.values()];
+}
