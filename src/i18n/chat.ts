@@ -52,7 +52,7 @@ export const chatText = {
   },
   intro: {
     title: 'Pónganse de acuerdo',
-    text: 'Antes del servicio, platiquen de lo que necesita el perro.',
+    text: 'Elige un tema para platicarlo antes del servicio.',
     payment: 'El pago se hace solo en Apapacho. No uses efectivo ni transferencias.',
     prompts: {
       owner: {

@@ -3,10 +3,9 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { reportUnexpectedError } from '../../services/crashReports';
 import { preparePhotos, recoverPickedPhotos } from '../../services/photoPicker';
-import { getServerTime } from '../../services/serverClock';
 import { photosAttached, photoTargetChanged } from '../../store/chat/slice';
 import { useAppStore } from '../../store/hooks';
-import { enqueueOutboxItem } from '../../store/outbox/thunks';
+import { enqueueServicePhoto } from '../../store/tracking/thunks';
 import { useToast } from '../useToast';
 
 /** At launch, hands over the photos that were picked while Android had ended the app. */
@@ -29,10 +28,7 @@ export function usePhotoRecovery(): void {
       return;
     }
     for (const photo of photos) {
-      const payload = { kind: 'servicePhoto', ...target, takenAt: getServerTime() } as const;
-      await dispatch(enqueueOutboxItem({ queueKey: target.bookingId, payload, photo })).catch(
-        showError,
-      );
+      await dispatch(enqueueServicePhoto(target.bookingId, photo)).catch(showError);
     }
   });
 

@@ -16,7 +16,7 @@ export function MessageInput({ onEnter, className, ...props }: MessageInputProps
       multiline
       numberOfLines={1}
       onKeyPress={handleKeyPress}
-      className={`[field-sizing:content] ${className}`}
+      className={`outline-brand [field-sizing:content] ${className}`}
       {...props}
     />
   );

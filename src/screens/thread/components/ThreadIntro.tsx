@@ -4,8 +4,9 @@ import type { Party } from '../../../../domain/party';
 import { CARE_TOPICS } from '../../../components/chat/SharedDogCard';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
-import { Pill } from '../../../components/ui/Pill';
+import { Touchable } from '../../../components/ui/Touchable';
 import { chatText } from '../../../i18n/chat';
 
 interface ThreadIntroProps {
@@ -27,12 +28,14 @@ export function ThreadIntro({ party, onChoosePrompt }: ThreadIntroProps) {
         </AppText>
         <View className="mt-2 flex-row flex-wrap gap-2">
           {CARE_TOPICS.map(({ topic, icon }) => (
-            <Pill
+            <Touchable
               key={topic}
-              icon={icon}
-              label={chatText.dogCard.topics[topic]}
               onPress={() => onChoosePrompt(prompts[party][topic])}
-            />
+              className="grow items-center gap-1 rounded-xl border border-border p-2"
+            >
+              <Icon name={icon} color="brand" />
+              <AppText variant="detailStrong">{chatText.dogCard.topics[topic]}</AppText>
+            </Touchable>
           ))}
         </View>
       </Card>

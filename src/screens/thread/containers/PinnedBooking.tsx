@@ -29,7 +29,7 @@ export function PinnedBooking({ threadId, party }: { threadId: string; party: Pa
   if (!booking) return null;
   if (booking.status === 'active') {
     return (
-      <View className="border-b border-border bg-card p-2">
+      <View className="p-2">
         <LiveServiceLink booking={booking} />
       </View>
     );
