@@ -24,7 +24,6 @@ async function runSequence(fixture: Fixture, steps: Step[]) {
   const state: SequenceState = {
     ...fixture,
     server,
-    bookingIds: [],
     delayedCharges: [],
     crashCount: 0,
   };

@@ -7,10 +7,10 @@ import { calculatePercentage } from '../../domain/money';
 import type { Instant } from '../../domain/time';
 import type { Role } from '../../domain/user';
 import { bookingSweeps } from '../../functions/src/bookings/sweeps';
-import { readDocument } from '../../functions/src/core/firestore';
+import { getCollection, readDocument, readQuery } from '../../functions/src/core/firestore';
 import { dispatchAction } from '../../functions/src/dispatch';
 import type { ChargeRequest } from '../../functions/src/ports/paymentGateway';
-import { buildSchedule, readBooking } from '../factories/bookings';
+import { buildSchedule } from '../factories/bookings';
 import { createLedgerGateway } from '../server/ledgerGateway';
 import { createCrashingContext, createFaultyGateway, SimulatedCrash } from './faults';
 import type { Fixture, ModelServer } from './fixture';
@@ -18,8 +18,6 @@ import type { Command, Step } from './steps';
 
 export interface SequenceState extends Fixture {
   server: ModelServer;
-  /** Latest first. */
-  bookingIds: string[];
   delayedCharges: ChargeRequest[];
   crashCount: number;
 }
@@ -50,16 +48,19 @@ export async function moveClock({ server, delayedCharges }: SequenceState, insta
   server.clock.setTime(Math.max(instant, server.clock.now()));
 }
 
-async function requestBooking({ server, userIds, dogIds, bookingIds }: SequenceState, step: Step) {
+async function requestBooking({ server, userIds, dogIds }: SequenceState, step: Step) {
   const request = {
     ...buildSchedule(step.service, server.clock.now() + step.leadTimeMs, 3),
     caregiverId: userIds.caregiver,
     dogIds: dogIds.slice(0, step.dogCount),
   };
   const { totalCents } = await server.callAction(userIds.owner, 'bookings.getQuote', request);
-  const input = { ...request, bookingId: randomUUID(), expectedTotalCents: totalCents };
+  const bookingId = randomUUID();
+  const input = { ...request, bookingId, expectedTotalCents: totalCents };
   await server.callAction(userIds.owner, 'bookings.request', input);
-  bookingIds.unshift(input.bookingId);
+  if (step.isAcceptedAtOnce) {
+    await server.callAction(userIds.caregiver, 'bookings.accept', { bookingId });
+  }
 }
 
 async function runCommand(state: SequenceState, step: Step, booking: Booking): Promise<void> {
@@ -123,10 +124,18 @@ async function runCommand(state: SequenceState, step: Step, booking: Booking): P
   }
 }
 
+/** A refund goes to a charged booking if there is one, since any other only refuses it. */
+async function selectBooking({ server }: SequenceState, step: Step): Promise<Booking | undefined> {
+  const query = getCollection(server.context.db, 'bookings').orderBy('createdAt', 'desc');
+  const bookings = await readQuery(query);
+  const candidates = bookings.filter(({ paymentId }) => step.command !== 'refund' || paymentId);
+  return candidates[step.bookingOffset] ?? candidates[0] ?? bookings[0];
+}
+
 export async function runStep(state: SequenceState, step: Step): Promise<void> {
-  const bookingId = state.bookingIds[step.bookingOffset] ?? state.bookingIds[0];
+  const booking = await selectBooking(state, step);
   try {
-    if (bookingId) await runCommand(state, step, await readBooking(state.server, bookingId));
+    if (booking) await runCommand(state, step, booking);
     else await requestBooking(state, step);
   } catch (error) {
     absorbExpectedError(state, error);

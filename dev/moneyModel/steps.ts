@@ -7,16 +7,16 @@ import { WALLET_TOKENS } from '../walletTokens';
 
 const COMMAND_WEIGHTS = {
   // Takes the booking's next regular step, so that sequences reach the later statuses.
-  advance: 14,
-  request: 4,
+  advance: 16,
+  request: 3,
   accept: 1,
   decline: 1,
   pay: 2,
   start: 1,
   end: 1,
-  cancel: 3,
+  cancel: 5,
   operatorCancel: 1,
-  refund: 3,
+  refund: 4,
   toggleSuspension: 1,
   jumpClock: 2,
   sweep: 1,
@@ -46,6 +46,8 @@ const stepArbitrary = fc.record({
   command: chooseWeighted(COMMAND_WEIGHTS),
   /** Counts back from the latest booking. */
   bookingOffset: fc.constantFrom(0, 0, 0, 1, 2),
+  /** Acceptance moves no money, so most requests do not spend a step on it. */
+  isAcceptedAtOnce: fc.constantFrom(true, true, true, false),
   party: fc.constantFrom(...PARTIES),
   service: fc.constantFrom(...SERVICES),
   dogCount: fc.constantFrom(1, 2),
@@ -55,7 +57,7 @@ const stepArbitrary = fc.record({
   walletToken: chooseWeighted(WALLET_OUTCOME_WEIGHTS).map((outcome) => WALLET_TOKENS[outcome]),
   gatewayFault: chooseWeighted(GATEWAY_FAULT_WEIGHTS),
   /** The process crashes after this many transactions and gateway calls. */
-  operationLimit: fc.constantFrom(1, 2, 3, ...Array<number>(7).fill(Infinity)),
+  operationLimit: fc.constantFrom(1, 2, 3, ...Array<number>(5).fill(Infinity)),
   /** The caller sends the same input again, as after a lost reply. */
   isRepeated: fc.constantFrom(true, false, false, false),
 });
