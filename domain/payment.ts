@@ -1,4 +1,4 @@
-import type { Cents } from './money';
+import { sumCents, type Cents } from './money';
 import type { Instant } from './time';
 
 /** `refunded` means that the whole amount went back. A partly refunded payment is `captured`. */
@@ -30,4 +30,8 @@ export interface Payment {
   /** When the charge was last sent to the gateway. */
   attemptedAt: Instant;
   createdAt: Instant;
+}
+
+export function sumRefunds(refunds: readonly Refund[]): Cents {
+  return sumCents(refunds.map((refund) => refund.amountCents));
 }

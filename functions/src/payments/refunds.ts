@@ -2,8 +2,8 @@ import * as logger from 'firebase-functions/logger';
 
 import type { Booking } from '../../../domain/booking';
 import { AppError } from '../../../domain/errors';
-import { sumCents, type Cents } from '../../../domain/money';
-import type { Payment, Refund } from '../../../domain/payment';
+import type { Cents } from '../../../domain/money';
+import { sumRefunds, type Payment, type Refund } from '../../../domain/payment';
 import { closeIncident, openBookingIncident } from '../bookings/incidents';
 import { notifyOfRefund } from '../bookings/notifications';
 import { saveBooking } from '../bookings/store';
@@ -30,10 +30,6 @@ export function buildRefundId(payment: Payment, key: string): string {
 
 function buildIncidentId(refund: Refund): string {
   return `refundOwed_${refund.id}`;
-}
-
-function sumRefunds(refunds: readonly Refund[]): Cents {
-  return sumCents(refunds.map((refund) => refund.amountCents));
 }
 
 /** Returns the gateway's reference for the refund, or null if its outcome is unknown. */

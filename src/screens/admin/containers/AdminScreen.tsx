@@ -1,5 +1,75 @@
-import { Page } from '../../../components/ui/Page';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+import { View } from 'react-native';
 
-export function AdminScreen() {
-  return <Page title="Admin" />;
+import { CaregiverDirectory } from '../../../components/caregiver-admin/CaregiverDirectory';
+import { VerificationQueue } from '../../../components/caregiver-admin/VerificationQueue';
+import { Page } from '../../../components/ui/Page';
+import { Pill } from '../../../components/ui/Pill';
+import { usePendingVerifications } from '../../../hooks/caregiver/usePendingVerifications';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useListener } from '../../../hooks/useListener';
+import { adminText, formatLabelWithCount } from '../../../i18n/admin';
+import { commonText } from '../../../i18n/common';
+import { ADMIN_PAGE_SIZE, createIncidentPageSource } from '../../../services/admin';
+import { OPERATOR_LIST_LIMIT } from '../../../services/caregivers';
+import { AuditLog } from './AuditLog';
+import { BookingDirectory } from './BookingDirectory';
+import { IncidentQueue } from './IncidentQueue';
+
+const SECTIONS = ['incidents', 'verifications', 'bookings', 'caregivers', 'audit'] as const;
+type AdminSection = (typeof SECTIONS)[number];
+
+const SECTION_CONTENTS: Record<AdminSection, ComponentType> = {
+  incidents: IncidentQueue,
+  verifications: VerificationQueue,
+  bookings: BookingDirectory,
+  caregivers: CaregiverDirectory,
+  audit: AuditLog,
+};
+
+/** The two queues show how many items wait in them. */
+function useSectionLabels(): Record<AdminSection, string> {
+  const { incidents, verifications } = adminText.sections;
+  const openCount = useListener(createIncidentPageSource('open', null)).data?.length;
+  const pendingCount = usePendingVerifications().data?.length;
+  return {
+    ...adminText.sections,
+    incidents: formatLabelWithCount(incidents, openCount, ADMIN_PAGE_SIZE),
+    verifications: formatLabelWithCount(verifications, pendingCount, OPERATOR_LIST_LIMIT - 1),
+  };
+}
+
+/** The section is a route parameter, so that it survives a reload. */
+export function AdminScreen({ route }: StaticScreenProps<{ section?: AdminSection } | undefined>) {
+  const navigation = useNavigation();
+  const isWide = useIsWideLayout();
+  const labels = useSectionLabels();
+  const currentSection = SECTIONS.find((name) => name === route.params?.section) ?? 'incidents';
+  const SectionContent = SECTION_CONTENTS[currentSection];
+
+  return (
+    <Page wide title={commonText.tabs.Admin}>
+      <View className={isWide ? 'flex-row gap-8' : 'gap-4'}>
+        <View
+          role="radiogroup"
+          aria-label={adminText.sectionsLabel}
+          className={isWide ? 'w-48 gap-2' : 'flex-row flex-wrap gap-2'}
+        >
+          {SECTIONS.map((section) => (
+            <Pill
+              key={section}
+              role="radio"
+              label={labels[section]}
+              isSelected={section === currentSection}
+              onPress={() => navigation.dispatch(CommonActions.setParams({ section }))}
+            />
+          ))}
+        </View>
+        <View className={isWide ? 'flex-1 gap-4' : 'gap-4'}>
+          <SectionContent />
+        </View>
+      </View>
+    </Page>
+  );
 }

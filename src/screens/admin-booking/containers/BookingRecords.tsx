@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Booking } from '../../../../domain/booking';
+import { getEffectiveStatus } from '../../../../domain/transitions';
+import { IncidentRow } from '../../../components/admin/IncidentRow';
+import { PartyContacts } from '../../../components/admin/PartyContacts';
+import { SubjectAuditLog } from '../../../components/admin/SubjectAuditLog';
+import { TwoColumns } from '../../../components/admin/TwoColumns';
+import { BookingTimeline } from '../../../components/booking/BookingTimeline';
+import { PriceBreakdown } from '../../../components/booking/PriceBreakdown';
+import { LiveServiceLink } from '../../../components/tracking/LiveServiceLink';
+import { AppText } from '../../../components/ui/AppText';
+import { LinkRow } from '../../../components/ui/LinkRow';
+import { ResourceView } from '../../../components/ui/ResourceView';
+import { Section } from '../../../components/ui/Section';
+import { Skeleton } from '../../../components/ui/Skeleton';
+import { useListener } from '../../../hooks/useListener';
+import { useServerTime } from '../../../hooks/useServerTime';
+import { adminBookingText as text } from '../../../i18n/admin';
+import { createMatchSource } from '../../../services/admin';
+import { BookingOverview } from '../components/BookingOverview';
+import { PaymentCard } from '../components/PaymentCard';
+
+function ServiceReportLink({ booking }: { booking: Booking }) {
+  const navigation = useNavigation();
+  if (getEffectiveStatus(booking, useServerTime()) !== 'completed') return null;
+  return (
+    <LinkRow
+      icon="map"
+      title={text.openReport}
+      subtitle={text.openReportHint}
+      onPress={() => navigation.navigate('ServiceReport', { bookingId: booking.id })}
+    />
+  );
+}
+
+function Incidents({ bookingId }: { bookingId: string }) {
+  const { data: incidents } = useListener(createMatchSource('incidents', 'bookingId', bookingId));
+  if (!incidents?.length) return null;
+  return (
+    <Section title={text.incidents}>
+      {incidents.map((incident) => (
+        <IncidentRow key={incident.id} incident={incident} />
+      ))}
+    </Section>
+  );
+}
+
+function Payments({ bookingId }: { bookingId: string }) {
+  const resource = useListener(createMatchSource('payments', 'bookingId', bookingId));
+  return (
+    <Section title={text.payments}>
+      <ResourceView resource={resource} skeleton={<Skeleton rowCount={1} />}>
+        {(payments) =>
+          payments.length > 0 ? (
+            payments.map((payment) => <PaymentCard key={payment.id} payment={payment} />)
+          ) : (
+            <AppText color="secondary">{text.noPayments}</AppText>
+          )
+        }
+      </ResourceView>
+    </Section>
+  );
+}
+
+export function BookingRecords({ booking }: { booking: Booking }) {
+  return (
+    <TwoColumns
+      first={
+        <>
+          <BookingOverview booking={booking} />
+          <LiveServiceLink booking={booking} />
+          <ServiceReportLink booking={booking} />
+          <Incidents bookingId={booking.id} />
+          <PartyContacts partyIds={booking} />
+        </>
+      }
+      second={
+        <>
+          <Payments bookingId={booking.id} />
+          <Section title={text.price}>
+            <PriceBreakdown quote={booking} />
+          </Section>
+          <Section title={text.timeline}>
+            <BookingTimeline booking={booking} />
+          </Section>
+          <SubjectAuditLog subjectId={booking.id} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { createBooking } from '../../dev/factories/bookings';
+import { createCaregiver } from '../../dev/factories/caregivers';
+import { createOwner } from '../../dev/factories/users';
+import { readDocument } from '../../functions/src/core/firestore';
+import { expect, test } from './support/fixtures';
+
+test("the dog trigger copies an edit to the booking's care card", async ({ server }) => {
+  const owner = await createOwner(server);
+  const booking = await createBooking(server, { owner, caregiver: await createCaregiver(server) });
+  const { db } = server.context;
+
+  await db.doc(`dogs/${booking.dogIds[0]}`).update({ medication: 'Media tableta' });
+
+  await expect
+    .poll(() => readDocument(db, 'careCards', booking.id))
+    .toMatchObject({ dogs: [{ medication: 'Media tableta' }] });
+});
