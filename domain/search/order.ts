@@ -39,6 +39,24 @@ export function getComparator(sort: SearchSort): Comparator {
     compareIds(first, second);
 }
 
+/** Returns the first `count` items in `compare` order, without sorting the thousands after them. */
+export function selectFirst<Item extends SortKey>(
+  items: readonly Item[],
+  count: number,
+  compare: Comparator,
+): Item[] {
+  const selected = items.slice(0, count).sort(compare);
+  for (const item of items.slice(count)) {
+    const last = selected.at(-1);
+    if (!last || compare(item, last) > 0) continue;
+
+    const insertionIndex = selected.findIndex((other) => compare(item, other) < 0);
+    selected.splice(insertionIndex, 0, item);
+    selected.pop();
+  }
+  return selected;
+}
+
 export function toSortKey({ caregiver, distanceM, totalCents }: SearchResult): SortKey {
   const { caregiverId, ratingAvg, ratingCount } = caregiver;
   return { caregiver: { caregiverId, ratingAvg, ratingCount }, distanceM, totalCents };

@@ -1,19 +1,36 @@
+import { calculateDistanceM, type Coordinates } from '../geo';
 import type { SearchResult } from './match';
 
-/** More markers than this hide one another, and slow a phone's map. */
+/** More markers than this slow a phone's map. */
 export const MAX_PINNED_RESULTS = 60;
 
+const MARKER_SIZE_PX = { width: 100, height: 36 };
+
+/** The results that share one marker, which sits on the pin of the first. */
 export type PinGroup = [SearchResult, ...SearchResult[]];
 
-/** Caregivers in one grid cell share a public pin. Groups keep the order of `results`. */
-export function groupByPin(results: readonly SearchResult[]): PinGroup[] {
-  const groups = new Map<string, PinGroup>();
-  for (const result of results.slice(0, MAX_PINNED_RESULTS)) {
-    const { lat, lng } = result.caregiver.pin;
-    const pinKey = `${lat},${lng}`;
-    const group = groups.get(pinKey);
+function hasMarkerOverlap(
+  first: Coordinates,
+  second: Coordinates,
+  metersPerPixel: number,
+): boolean {
+  const horizontalM = calculateDistanceM(first, { lat: first.lat, lng: second.lng });
+  const verticalM = calculateDistanceM(first, { lat: second.lat, lng: first.lng });
+  return (
+    horizontalM <= MARKER_SIZE_PX.width * metersPerPixel &&
+    verticalM <= MARKER_SIZE_PX.height * metersPerPixel
+  );
+}
+
+/** Groups the results whose markers would overlap at this scale, keeping their order. */
+export function groupByPin(results: readonly SearchResult[], metersPerPixel: number): PinGroup[] {
+  const groups: PinGroup[] = [];
+  for (const result of results) {
+    const group = groups.find(([first]) =>
+      hasMarkerOverlap(first.caregiver.pin, result.caregiver.pin, metersPerPixel),
+    );
     if (group) group.push(result);
-    else groups.set(pinKey, [result]);
+    else groups.push([result]);
   }
-  return [...groups.values()];
+  return groups;
 }

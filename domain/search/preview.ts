@@ -1,11 +1,10 @@
-import type { RateTable } from '../caregiver';
 import { DOG_SIZES } from '../dog';
 import { calculateDistanceM, type Coordinates } from '../geo';
 import { calculatePrice } from '../price';
 import { SERVICES, type Service } from '../schedule';
 import type { SearchCard } from './card';
 import { roundDistanceM, type SearchResult } from './match';
-import { getComparator } from './order';
+import { getComparator, selectFirst } from './order';
 import { MAX_RADIUS_KM } from './radius';
 
 const NEARBY_COUNT = 10;
@@ -15,36 +14,40 @@ export interface CaregiverPreview extends SearchResult {
   service: Service;
 }
 
-function findStartingPrice(rateTable: RateTable) {
-  for (const service of SERVICES) {
-    const rates = rateTable[service];
-    if (!rates) continue;
-    const totals = DOG_SIZES.map((size) => calculatePrice(rates, [size], 1).totalCents);
-    return { service, totalCents: Math.min(...totals) };
-  }
-  return null;
+/** Returns null for a caregiver with no bookable service. */
+function buildPreview(
+  { summary, offer }: SearchCard,
+  origin: Coordinates,
+): CaregiverPreview | null {
+  const service = SERVICES.find((name) => offer.rates[name]);
+  const rates = service && offer.rates[service];
+  if (!rates) return null;
+
+  const cheapestSize = DOG_SIZES.reduce((best, size) => (rates[size] < rates[best] ? size : best));
+  return {
+    caregiver: summary,
+    distanceM: roundDistanceM(calculateDistanceM(origin, summary.pin)),
+    service,
+    totalCents: calculatePrice(rates, [cheapestSize], 1).totalCents,
+  };
 }
 
-/** Returns the previews nearest first. A caregiver with no bookable service has none. */
+/** Returns the previews of the `maxCount` nearest caregivers, nearest first. */
 export function listPreviews(
   cards: readonly SearchCard[],
   origin: Coordinates,
+  maxCount = cards.length,
 ): CaregiverPreview[] {
-  const previews: CaregiverPreview[] = [];
-  for (const { summary, offer } of cards) {
-    const price = findStartingPrice(offer.rates);
-    if (!price) continue;
-    const distanceM = roundDistanceM(calculateDistanceM(origin, summary.pin));
-    previews.push({ caregiver: summary, distanceM, ...price });
-  }
-  return previews.sort(getComparator('distance'));
+  const previews = cards
+    .map((card) => buildPreview(card, origin))
+    .filter((preview) => preview !== null);
+  return selectFirst(previews, maxCount, getComparator('distance'));
 }
 
 export function listNearbyPreviews(
   cards: readonly SearchCard[],
   origin: Coordinates,
 ): CaregiverPreview[] {
-  return listPreviews(cards, origin)
-    .slice(0, NEARBY_COUNT)
-    .filter((preview) => preview.distanceM <= MAX_RADIUS_KM * 1000);
+  const previews = listPreviews(cards, origin, NEARBY_COUNT);
+  return previews.filter((preview) => preview.distanceM <= MAX_RADIUS_KM * 1000);
 }

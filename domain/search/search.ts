@@ -13,7 +13,7 @@ import {
   type SearchFilters,
 } from './filters';
 import { matchCards, type SearchResult } from './match';
-import { getComparator, toSortKey, type SearchSort, type SortKey } from './order';
+import { getComparator, selectFirst, toSortKey, type SearchSort, type SortKey } from './order';
 import { RADIUS_OPTIONS_KM } from './radius';
 
 /** What care is needed, for which dogs, and where. */
@@ -52,9 +52,20 @@ export interface SearchPage {
   suggestions: SearchSuggestion[];
 }
 
-/** Suggests each single change that finds someone, or else the least change of several that does. */
+type Matcher = (radiusKm: number) => SearchResult[];
+
+/** Matches each radius only once, because the suggestions try many filters on the same matches. */
+function createMatcher(cards: readonly SearchCard[], query: CareQuery): Matcher {
+  const { schedule, dogSizes, location } = query;
+  const request = buildCareRequest(schedule, dogSizes, location.borough);
+  const matchesByRadius: Record<number, SearchResult[]> = {};
+  return (radiusKm) =>
+    (matchesByRadius[radiusKm] ??= matchCards(cards, request, location, radiusKm));
+}
+
+/** Suggests each single change that finds someone, or else the nearest search with no filters. */
 function listSuggestions(
-  matchWithin: (radiusKm: number) => SearchResult[],
+  matchWithin: Matcher,
   currentRadiusKm: number,
   filters: SearchFilters,
 ): SearchSuggestion[] {
@@ -86,15 +97,14 @@ export function searchCards(
   cards: readonly SearchCard[],
   query: SearchQuery & PageRequest,
 ): SearchPage {
-  const { schedule, location, cursor, pageSize } = query;
-  const request = buildCareRequest(schedule, query.dogSizes, location.borough);
-  const matchWithin = (radiusKm: number) => matchCards(cards, request, location, radiusKm);
+  const { schedule, cursor, pageSize } = query;
+  const matchWithin = createMatcher(cards, query);
   const filters = getApplicableFilters(query.filters, schedule.service);
   const matches = matchWithin(query.radiusKm).filter((match) => passesFilters(match, filters));
 
   const compare = getComparator(query.sort);
-  const remaining = matches.filter((match) => !cursor || compare(match, cursor) > 0).sort(compare);
-  const results = remaining.slice(0, pageSize);
+  const remaining = matches.filter((match) => !cursor || compare(match, cursor) > 0);
+  const results = selectFirst(remaining, pageSize, compare);
   const lastResult = results.at(-1);
 
   return {

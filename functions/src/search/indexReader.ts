@@ -61,5 +61,6 @@ export async function readSearchCards(context: ServerContext): Promise<SearchCar
       return cards;
     }),
   );
-  return cardsByShard.flat();
+  // `flat` takes milliseconds on arrays this long.
+  return new Array<SearchCard>().concat(...cardsByShard);
 }

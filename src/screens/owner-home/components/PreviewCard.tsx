@@ -47,7 +47,7 @@ export function PreviewCard({ preview, isFavorite, onOpen, onToggleFavorite }: P
           <AppText variant="small" color="secondary" numberOfLines={1}>
             {`${distance} · ${formatShortArea(caregiver)}`}
           </AppText>
-          <AppText variant="small" color="secondary">
+          <AppText variant="detail" color="secondary" className="leading-6">
             {`${ownerHomeText.from} `}
             <AppText variant="bodyStrong">{price}</AppText>
             {` ${unit}`}

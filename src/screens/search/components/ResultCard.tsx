@@ -6,18 +6,21 @@ import { CaregiverPhoto } from '../../../components/search/CaregiverPhoto';
 import { HeartButton } from '../../../components/search/HeartButton';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
-import { Chip } from '../../../components/ui/Chip';
 import { Icon } from '../../../components/ui/Icon';
 import { describeRating, RatingLabel } from '../../../components/ui/RatingLabel';
 import { Touchable } from '../../../components/ui/Touchable';
+import { caregiverProfileText } from '../../../i18n/caregiverProfile';
 import { formatDistance, formatMoneyShort } from '../../../i18n/format';
 import { formatShortArea, searchText } from '../../../i18n/search';
+import { ResultBadges } from './ResultBadges';
+import type { ResultCardSize } from './types';
 
 const text = searchText.results;
 
 interface ResultCardProps {
   result: SearchResult;
   schedule: Schedule;
+  size: ResultCardSize;
   isFavorite: boolean;
   isCompared: boolean;
   onOpen: () => void;
@@ -29,6 +32,7 @@ interface ResultCardProps {
 export function ResultCard({
   result: { caregiver, distanceM, totalCents },
   schedule,
+  size,
   isFavorite,
   isCompared,
   onOpen,
@@ -40,14 +44,20 @@ export function ResultCard({
   const distance = formatDistance(distanceM);
   const area = formatShortArea(caregiver);
   const total = formatMoneyShort(totalCents);
+  const dogsAtHome = isStay(schedule.service)
+    ? caregiverProfileText.badges.dogsAtHome(caregiver.dogsAtHome)
+    : null;
   const description = [
     name,
     text.verified,
     describeRating(caregiver),
     text.distance(distance),
     area,
+    dogsAtHome,
     `${total} ${text.total(schedule)}`,
-  ].join(', ');
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   // The padding makes up for the thinner border, so that ticking a card moves nothing.
   const borderClasses = isCompared ? 'border-2 border-brand' : 'border border-border p-px';
@@ -58,7 +68,7 @@ export function ResultCard({
         <CaregiverPhoto
           caregiver={caregiver}
           service={schedule.service}
-          className="min-h-24 w-[30%] rounded-xl"
+          className="w-[30%] rounded-xl"
         />
         <View className="flex-1 gap-0.5">
           <AppText variant="heading" numberOfLines={1} className="mr-8">
@@ -68,10 +78,12 @@ export function ResultCard({
           <AppText variant="small" color="secondary" numberOfLines={1}>
             {`${distance} · ${area}`}
           </AppText>
-          <View className="mt-1 flex-row flex-wrap gap-1">
-            <Chip tone="brand" icon="shield-checkmark" label={text.verified} />
-            {isStay(schedule.service) && <Chip icon="home" label={text.atHome} />}
-          </View>
+          {size === 'full' && dogsAtHome !== null && (
+            <AppText variant="small" color="secondary" numberOfLines={1}>
+              {dogsAtHome}
+            </AppText>
+          )}
+          {size === 'full' && <ResultBadges service={schedule.service} />}
         </View>
       </Touchable>
       <View className="absolute right-0.5 top-0.5">
@@ -91,7 +103,7 @@ export function ResultCard({
             aria-label={text.compareCaregiver(name)}
             aria-checked={isCompared}
             onPress={() => onToggleCompared()}
-            className="min-h-11 flex-row items-center gap-1 pr-3"
+            className="min-h-11 flex-row items-center gap-1 pr-2"
           >
             <Icon
               name={isCompared ? 'checkbox' : 'square-outline'}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { SearchSort } from '../../../../domain/search/order';
@@ -33,7 +33,13 @@ export function ResultList({
   renderResult,
   onEditSort,
 }: ResultListProps) {
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const sortLabel = searchText.sort.options[sort];
+
+  function refreshResults() {
+    setIsRefreshing(true);
+    void search.refresh().then(() => setIsRefreshing(false));
+  }
 
   const header = (
     <View className="px-5">
@@ -90,11 +96,13 @@ export function ResultList({
       key={search.queryHash}
       data={page.results}
       keyExtractor={(result) => result.caregiver.caregiverId}
-      renderItem={({ item }) => <View className="px-5 pb-3">{renderResult(item)}</View>}
+      renderItem={({ item }) => <View className="px-5 pb-3">{renderResult(item, 'full')}</View>}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       // By default, a result that a refresh adds at the top would land above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRefreshing}
+      onRefresh={refreshResults}
       onEndReached={search.error ? undefined : search.loadMore}
     />
   );

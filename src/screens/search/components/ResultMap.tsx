@@ -2,17 +2,28 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { SearchLocation } from '../../../../domain/place';
-import { groupByPin, type PinGroup } from '../../../../domain/search/pins';
+import { groupByPin, MAX_PINNED_RESULTS, type PinGroup } from '../../../../domain/search/pins';
 import { fitCamera } from '../../../components/map/camera';
 import { CityMap } from '../../../components/map/CityMap';
 import type { MapCamera, MapMarker } from '../../../components/map/types';
 import { Pill } from '../../../components/ui/Pill';
 import { searchText } from '../../../i18n/search';
 import { MapStatus } from './MapStatus';
+import { NextInGroupButton } from './NextInGroupButton';
 import type { RenderResult, SearchResults } from './types';
 
 const MIN_CAMERA_RADIUS_M = 700;
+// Used until the views have been measured.
+const ESTIMATED_MAP_SIZE_PX = 390;
+const ESTIMATED_CARD_HEIGHT_PX = 190;
+
 const text = searchText.map;
+
+interface CameraMove {
+  queryHash: string;
+  camera: MapCamera;
+  cause: 'gesture' | 'selection';
+}
 
 interface ResultMapProps {
   search: SearchResults;
@@ -22,6 +33,7 @@ interface ResultMapProps {
   onSearchArea: (camera: MapCamera) => void;
   /** Null where the list is already beside the map. */
   onShowList: (() => void) | null;
+  className: string;
 }
 
 export function ResultMap({
@@ -31,81 +43,97 @@ export function ResultMap({
   renderResult,
   onSearchArea,
   onShowList,
+  className,
 }: ResultMapProps) {
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [cardHeight, setCardHeight] = useState(0);
-  const [userMove, setUserMove] = useState<{ queryHash: string; camera: MapCamera } | null>(null);
-  // A new search fits the camera to its results again.
-  const userCamera = userMove?.queryHash === search.queryHash ? userMove.camera : null;
+  const [lastMove, setLastMove] = useState<CameraMove | null>(null);
+  const [mapSizePx, setMapSizePx] = useState(ESTIMATED_MAP_SIZE_PX);
+  const [cardHeightPx, setCardHeightPx] = useState(ESTIMATED_CARD_HEIGHT_PX);
 
-  const groups = groupByPin(search.data?.results ?? []);
-  const findSelectedIndex = (group: PinGroup) =>
-    group.findIndex(({ caregiver }) => caregiver.caregiverId === selectedId);
-  const selectedGroup = groups.find((group) => findSelectedIndex(group) >= 0);
-  const selectedIndex = selectedGroup ? findSelectedIndex(selectedGroup) : 0;
-  const selectedResult = selectedGroup?.[selectedIndex];
-  const nextResult = selectedGroup?.[(selectedIndex + 1) % selectedGroup.length];
+  const { queryHash } = search;
+  const results = search.data?.results.slice(0, MAX_PINNED_RESULTS) ?? [];
+  const points = [location, ...results.map(({ caregiver }) => caregiver.pin)];
+  // A new search fits the camera to its results again.
+  const move = lastMove?.queryHash === queryHash ? lastMove : null;
+  const camera = move?.camera ?? fitCamera(points, MIN_CAMERA_RADIUS_M);
+  const hasPanned = move?.cause === 'gesture';
+
+  const groups = groupByPin(results, (2 * camera.radiusM) / mapSizePx);
+  const selectedResult = results.find(({ caregiver }) => caregiver.caregiverId === selectedId);
+  const selectedGroup = selectedResult && groups.find((group) => group.includes(selectedResult));
 
   function buildPriceMarker(group: PinGroup): MapMarker {
-    const { caregiver, totalCents } = group[findSelectedIndex(group)] ?? group[0];
-    const pinText = text.pinText(totalCents, group.length - 1);
+    const { caregiverId, pin } = group[0].caregiver;
+    const isSelected = group === selectedGroup;
+    const shownResult = isSelected && selectedResult ? selectedResult : group[0];
+    const pinText = text.pinText(shownResult.totalCents, group.length - 1);
     return {
-      ...caregiver.pin,
-      id: group[0].caregiver.caregiverId,
+      ...pin,
+      id: caregiverId,
       kind: 'price',
       text: pinText,
-      label: text.pinLabel(caregiver.displayName, pinText),
-      isSelected: group === selectedGroup,
-      onPress: () => setSelectedId(caregiver.caregiverId),
+      label: text.pinLabel(shownResult.caregiver.displayName, pinText),
+      isSelected,
+      onPress() {
+        setSelectedId(caregiverId);
+        // Centered, so that the card does not cover its own pin.
+        setLastMove({ queryHash, camera: { ...camera, center: pin }, cause: 'selection' });
+      },
     };
   }
 
-  const { lat, lng } = location;
-  const markers: MapMarker[] = [
-    { id: 'origin', kind: 'origin', lat, lng, label: text.origin(location.label) },
-    ...groups.map(buildPriceMarker),
-  ];
+  const originMarker: MapMarker = {
+    ...location,
+    id: 'origin',
+    kind: 'origin',
+    label: text.origin(location.label),
+  };
 
   return (
-    <CityMap
-      label={text.label}
-      camera={search.data && !userCamera ? fitCamera(markers, MIN_CAMERA_RADIUS_M) : null}
-      markers={markers}
-      bottomInset={selectedResult ? cardHeight : 0}
-      onUserMove={(camera) => setUserMove({ queryHash: search.queryHash, camera })}
-      onPress={() => setSelectedId(null)}
-      className="flex-1"
+    <View
+      className={`flex-1 overflow-hidden ${className}`}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setMapSizePx(Math.min(layout.width, layout.height) || ESTIMATED_MAP_SIZE_PX)
+      }
     >
-      <View pointerEvents="box-none" className="absolute inset-x-14 top-3 items-center gap-2">
-        {userCamera && !isLocatingArea ? (
-          <Pill
-            isSelected
-            icon="search"
-            label={text.searchArea}
-            onPress={() => onSearchArea(userCamera)}
-          />
-        ) : (
-          <MapStatus search={search} isLocatingArea={isLocatingArea} onShowList={onShowList} />
-        )}
-      </View>
-      {selectedGroup && selectedResult && (
-        <View
-          pointerEvents="box-none"
-          onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
-          className="absolute bottom-0 w-full max-w-[420px] gap-2 self-center p-3"
-        >
-          {nextResult && nextResult !== selectedResult && (
-            <View className="self-end">
-              <Pill
-                icon="people"
-                label={text.nextAtPin(selectedIndex + 1, selectedGroup.length)}
-                onPress={() => setSelectedId(nextResult.caregiver.caregiverId)}
-              />
-            </View>
+      <CityMap
+        label={text.label}
+        camera={search.data && !hasPanned ? camera : null}
+        markers={[originMarker, ...groups.map(buildPriceMarker)]}
+        bottomInset={selectedResult ? cardHeightPx : 0}
+        onUserMove={(userCamera) =>
+          setLastMove({ queryHash, camera: userCamera, cause: 'gesture' })
+        }
+        onPress={() => setSelectedId(null)}
+        className="flex-1"
+      >
+        <View pointerEvents="box-none" className="absolute inset-x-14 top-3 items-center">
+          {hasPanned && !isLocatingArea ? (
+            <Pill
+              isSelected
+              icon="search"
+              label={text.searchArea}
+              onPress={() => onSearchArea(camera)}
+            />
+          ) : (
+            <MapStatus search={search} isLocatingArea={isLocatingArea} onShowList={onShowList} />
           )}
-          {renderResult(selectedResult)}
         </View>
-      )}
-    </CityMap>
+        {selectedGroup && (
+          <View
+            pointerEvents="box-none"
+            onLayout={(event) => setCardHeightPx(event.nativeEvent.layout.height)}
+            className="absolute bottom-0 w-full max-w-[420px] gap-2 self-end px-3 pb-3 pt-1"
+          >
+            <NextInGroupButton
+              group={selectedGroup}
+              current={selectedResult}
+              onSelect={setSelectedId}
+            />
+            {renderResult(selectedResult, 'compact')}
+          </View>
+        )}
+      </CityMap>
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Schedule } from '../../../../domain/schedule';
 import { clearFilters } from '../../../../domain/search/filters';
@@ -20,6 +20,9 @@ import { useAreaSearch } from './useAreaSearch';
 import { useResultRenderer } from './useResultRenderer';
 import { useSearchResults } from './useSearchResults';
 
+/** In a shorter window, the filter bar and a card together would leave no map to see. */
+const MIN_HEIGHT_FOR_MAP_FILTERS = 640;
+
 interface SearchResultsPanelProps {
   schedule: Schedule;
   onEditDraft: () => void;
@@ -33,6 +36,7 @@ export function SearchResultsPanel({
 }: SearchResultsPanelProps) {
   const dispatch = useAppDispatch();
   const isWide = useIsWideLayout();
+  const windowHeight = useWindowDimensions().height;
   const { radiusKm, filters, sort, view } = useAppSelector((state) => state.search);
   const { location } = useSearchLocation();
   const careQuery = useCareQuery();
@@ -41,6 +45,7 @@ export function SearchResultsPanel({
   const renderResult = useResultRenderer(schedule);
   const [openSheet, setOpenSheet] = useState<'filters' | 'sort' | null>(null);
 
+  const showFilterBar = isWide || view === 'list' || windowHeight >= MIN_HEIGHT_FOR_MAP_FILTERS;
   const closeSheet = () => setOpenSheet(null);
   const updateSearch = (changes: Partial<SearchState>) => dispatch(searchUpdated(changes));
 
@@ -75,29 +80,28 @@ export function SearchResultsPanel({
 
   return (
     <>
-      <FilterBar
-        service={schedule.service}
-        filters={filters}
-        onChange={(changedFilters) => updateSearch({ filters: changedFilters })}
-        onOpenPanel={() => setOpenSheet('filters')}
-      />
+      {showFilterBar && (
+        <FilterBar
+          service={schedule.service}
+          filters={filters}
+          onChange={(changedFilters) => updateSearch({ filters: changedFilters })}
+          onOpenPanel={() => setOpenSheet('filters')}
+        />
+      )}
       <View className="flex-1 flex-row">
         {(isWide || view === 'list') && (
           <View className={isWide ? 'w-[440px]' : 'flex-1'}>{list}</View>
         )}
         {(isWide || view === 'map') && (
-          <View
-            className={`flex-1 overflow-hidden border-border ${isWide ? 'mb-5 mr-5 rounded-2xl border' : 'border-t'}`}
-          >
-            <ResultMap
-              search={search}
-              location={location}
-              isLocatingArea={isLocatingArea}
-              renderResult={renderResult}
-              onSearchArea={searchArea}
-              onShowList={isWide ? null : () => updateSearch({ view: 'list' })}
-            />
-          </View>
+          <ResultMap
+            search={search}
+            location={location}
+            isLocatingArea={isLocatingArea}
+            renderResult={renderResult}
+            onSearchArea={searchArea}
+            onShowList={isWide ? null : () => updateSearch({ view: 'list' })}
+            className={`border-border ${isWide ? 'mb-5 mr-5 rounded-2xl border' : 'border-t'}`}
+          />
         )}
       </View>
 

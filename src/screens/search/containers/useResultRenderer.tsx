@@ -33,12 +33,13 @@ export function useResultRenderer(schedule: Schedule): RenderResult {
     }
   }
 
-  return function renderResult(result) {
+  return function renderResult(result, size) {
     const { caregiverId } = result.caregiver;
     return (
       <ResultCard
         result={result}
         schedule={schedule}
+        size={size}
         isFavorite={favoriteIds.includes(caregiverId)}
         isCompared={candidates.some((candidate) => candidate.caregiverId === caregiverId)}
         onOpen={() => navigation.navigate('Caregiver', { caregiverId })}

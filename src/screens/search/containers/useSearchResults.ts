@@ -61,6 +61,7 @@ export function useSearchResults(query: SearchQuery | null): SearchResults {
     updatedAt: latest?.updatedAt ?? null,
     error,
     retry: () => void search.refetch(),
+    refresh: () => search.refetch(),
     isLoadingMore: search.isFetchingNextPage,
     loadMore() {
       if (latest?.page.nextCursor && !search.isFetchingNextPage) void search.fetchNextPage();
