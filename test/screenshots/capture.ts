@@ -14,7 +14,8 @@ async function fitViewport(page: Page, { width, height }: typeof PHONE) {
   const overflowPx = await page.evaluate(() => {
     const topLayer = document.querySelector('[aria-modal=true]') ?? document;
     const scrollViews = [...topLayer.querySelectorAll('div')].filter(
-      (element) => getComputedStyle(element).overflowY === 'auto',
+      (element) =>
+        getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
     );
     return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
   });
