@@ -13,6 +13,7 @@ export const availabilityText = {
   monthsLabel: 'Desde hoy, durante',
   months: (count: number) => formatCount(count, 'mes', 'meses'),
   selection: (count: number) => formatCount(count, 'día elegido', 'días elegidos'),
+  done: 'Listo',
   open: 'Abrir días',
   close: 'Cerrar días',
   opened: (count: number) => `Abriste ${formatCount(count, 'día')}.`,

@@ -19,6 +19,7 @@ export const setupText = {
   },
   continue: 'Continuar',
   open: 'Ver mi perfil de cuidado',
+  complete: 'Completar mi perfil',
   submit: 'Enviar a revisión',
   resubmit: 'Enviar de nuevo',
   submitted: 'Recibimos tu solicitud',

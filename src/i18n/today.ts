@@ -18,9 +18,9 @@ export function formatDogNames({ dogs }: Booking): string {
 export const todayText = {
   greeting: (firstName: string, today: Day) => `Hola, ${firstName} · ${formatDay(today)}`,
   figures: {
-    earnings: (today: Day) => `Ganado en ${formatDay(today, 'MMMM')}`,
+    earnings: (today: Day) => `Ganado en ${formatDay(today, 'MMM')}`,
     bookings: (count?: number) => (count === 1 ? 'Servicio' : 'Servicios'),
-    rating: 'Calificación',
+    rating: 'Estrellas',
   },
   requests: (count: number) => `Solicitudes (${count})`,
   timeLeft: (durationMs: number) => `Vence en ${formatDuration(durationMs)}`,

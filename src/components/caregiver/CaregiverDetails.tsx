@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { PublicCaregiver } from '../../../domain/contract/caregivers';
 import type { DraftHome } from '../../../domain/verification';
+import { getFirstName } from '../../i18n/bookingStatus';
 import { caregiverProfileText as text } from '../../i18n/caregiverProfile';
 import { AppText } from '../ui/AppText';
 import { Section } from '../ui/Section';
@@ -33,7 +34,7 @@ export function CaregiverDetails({ caregiver, draftHome }: CaregiverDetailsProps
         <CaregiverSummary profile={profile} />
       </View>
       {Boolean(profile.bio) && (
-        <Section title={text.about(profile.displayName)}>
+        <Section title={text.about(getFirstName(profile))}>
           <AppText selectable>{profile.bio}</AppText>
         </Section>
       )}

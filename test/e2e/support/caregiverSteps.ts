@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { renderIllustration, type IllustrationKind } from '../../../dev/illustrations/render';
 
 /** Chooses `count` illustrations with the "Elegir foto" button inside `scope`. */
-export async function choosePhotos(scope: Locator, kind: IllustrationKind, count = 1) {
+async function choosePhotos(scope: Locator, kind: IllustrationKind, count = 1) {
   const files = await Promise.all(
     Array.from({ length: count }, async (_, variant) => ({
       name: `${kind}-${variant}.jpg`,
@@ -71,7 +71,7 @@ async function completeCalendarStep(page: Page) {
   await openSetupStep(page, 'Calendario');
   await page.getByRole('tab', { name: 'Por semana' }).click();
   await page.getByRole('button', { name: 'Abrir días' }).click();
-  await finishStep(page, 'Calendario', 'Volver');
+  await finishStep(page, 'Calendario', 'Listo');
 }
 
 /**

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { countFreeCapacity, type DayMark } from '../../../../domain/availability';
 import { countPeakGuestDogs } from '../../../../domain/capacity';
 import { isWalkerOnly, type Caregiver, type CaregiverProfile } from '../../../../domain/caregiver';
@@ -7,6 +9,7 @@ import type { DayAppearance } from '../../../components/ui/CalendarDayCell';
 import { Card } from '../../../components/ui/Card';
 import { MonthCalendar } from '../../../components/ui/MonthCalendar';
 import { availabilityText as text } from '../../../i18n/availability';
+import { commonText } from '../../../i18n/common';
 
 const OPEN: DayAppearance = { variant: 'tinted', description: text.days.open };
 const CLOSED: DayAppearance = { variant: 'closed', description: text.days.closed };
@@ -24,7 +27,7 @@ function getUnmarkedAppearance(profile: CaregiverProfile): DayAppearance {
 function getBookedAppearance({ profile, availability }: Caregiver, day: Day): DayAppearance {
   const holds = Object.values(availability.holds);
   const guestCount = countPeakGuestDogs(holds, getDayPeriod(day));
-  if (guestCount === 0) return BOOKED;
+  if (guestCount === 0) return { ...BOOKED, caption: commonText.services.walk };
 
   const freeCapacity = text.freeCapacity(countFreeCapacity(holds, profile.homeCapacity, day));
   return {
@@ -67,7 +70,9 @@ export function AvailabilityCalendar({
 
   return (
     <Card className="gap-3">
-      <MonthCalendar today={today} getDayAppearance={getDayAppearance} onDayPress={onDayPress} />
+      <View className="-mx-3">
+        <MonthCalendar today={today} getDayAppearance={getDayAppearance} onDayPress={onDayPress} />
+      </View>
       <CalendarLegend appearances={legend} />
     </Card>
   );

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useState } from 'react';
 
 import { getBookedDays, getNextDayMark } from '../../../../domain/availability';
 import { isWalkerOnly, type Caregiver } from '../../../../domain/caregiver';
@@ -6,8 +7,10 @@ import { AppError } from '../../../../domain/errors';
 import { toDay, type Day } from '../../../../domain/time';
 import { OwnCaregiverLoader } from '../../../components/caregiver/OwnCaregiverLoader';
 import { RunningOutNotice } from '../../../components/caregiver/RunningOutNotice';
+import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
+import { IsTabScreenContext } from '../../../components/ui/pageContext';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useToast } from '../../../hooks/useToast';
 import { availabilityText as text } from '../../../i18n/availability';
@@ -23,6 +26,8 @@ const title = commonText.tabs.Calendar;
 
 function AvailabilityEditor({ caregiver }: { caregiver: Caregiver }) {
   const { profile, availability } = caregiver;
+  const navigation = useNavigation();
+  const isSetupStep = !useContext(IsTabScreenContext);
   const { showToast, showError } = useToast();
   const today = toDay(useServerTime());
   const { getDayMark, saveDayMarks } = useDayMarks(availability.days);
@@ -53,8 +58,10 @@ function AvailabilityEditor({ caregiver }: { caregiver: Caregiver }) {
     <Page
       title={title}
       footer={
-        selectedDays.length > 0 && (
+        selectedDays.length > 0 ? (
           <SelectionButtons dayCount={selectedDays.length} onMark={markSelectedDays} />
+        ) : (
+          isSetupStep && <Button label={text.done} onPress={navigation.goBack} />
         )
       }
     >

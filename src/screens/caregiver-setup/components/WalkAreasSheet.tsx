@@ -44,6 +44,7 @@ export function WalkAreasSheet({ value, onChange, onClose }: WalkAreasSheetProps
 
   return (
     <Sheet
+      isFullHeight
       title={text.title}
       onClose={onClose}
       footer={<Button label={text.done(value.length)} onPress={onClose} />}

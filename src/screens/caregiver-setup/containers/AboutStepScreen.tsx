@@ -3,12 +3,10 @@ import { BulletList } from '../../../components/caregiver/BulletList';
 import { OwnCaregiverLoader } from '../../../components/caregiver/OwnCaregiverLoader';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { AppText } from '../../../components/ui/AppText';
-import { Button } from '../../../components/ui/Button';
-import { Page } from '../../../components/ui/Page';
 import { Section } from '../../../components/ui/Section';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { aboutStepText as text, setupStepText } from '../../../i18n/caregiverSetup';
-import { commonText } from '../../../i18n/common';
+import { StepFormPage } from './StepFormPage';
 import { useStepSave } from './useStepSave';
 
 const { title } = setupStepText.about;
@@ -19,15 +17,10 @@ function AboutForm({ bio }: { bio: string }) {
   const { saveStep, isSaving } = useStepSave('caregivers.saveBio', formState.isDirty);
 
   return (
-    <Page
+    <StepFormPage
       title={title}
-      footer={
-        <Button
-          label={commonText.save}
-          isLoading={isSaving}
-          onPress={handleSubmit((values) => saveStep(values))}
-        />
-      }
+      isSaving={isSaving}
+      onSave={handleSubmit((values) => saveStep(values))}
     >
       <AppText color="secondary">{text.intro}</AppText>
       <FormTextField
@@ -42,7 +35,7 @@ function AboutForm({ bio }: { bio: string }) {
       <Section title={text.ideasTitle}>
         <BulletList items={text.ideas} />
       </Section>
-    </Page>
+    </StepFormPage>
   );
 }
 

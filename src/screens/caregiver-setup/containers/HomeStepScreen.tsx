@@ -7,15 +7,13 @@ import type { VerificationState } from '../../../../domain/verification';
 import { OwnCaregiverLoader } from '../../../components/caregiver/OwnCaregiverLoader';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
-import { Page } from '../../../components/ui/Page';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { useIsUploadingPhoto } from '../../../hooks/usePhotoUpload';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { homeStepText as text, setupStepText, setupText } from '../../../i18n/caregiverSetup';
-import { commonText } from '../../../i18n/common';
+import { homeStepText as text, setupStepText } from '../../../i18n/caregiverSetup';
 import { HomeFactsFields, type HomeValues } from '../components/HomeFactsFields';
 import { HomePhotosField } from '../components/HomePhotosField';
 import { UserDetailCard } from './UserDetailCard';
+import { StepFormPage } from './StepFormPage';
 import { useStepSave } from './useStepSave';
 
 const { title } = setupStepText.home;
@@ -49,27 +47,20 @@ function HomeNotice({ profile, verification }: VerificationState) {
 
 function HomeForm({ profile, verification }: VerificationState) {
   const { homeAddress } = useCurrentUser();
-  const isUploading = useIsUploadingPhoto();
   const { control, handleSubmit, formState } = useZodForm<HomeValues, HomeValues>(homeSchema, {
     facts: verification.homeFacts ?? INITIAL_FACTS,
     photoUrls: verification.homePhotoUrls,
   });
   const { saveStep, isSaving, reportInvalidForm } = useStepSave(
     'caregivers.saveHome',
-    formState.isDirty || isUploading,
+    formState.isDirty,
   );
 
   return (
-    <Page
+    <StepFormPage
       title={title}
-      footer={
-        <Button
-          label={commonText.save}
-          isLoading={isSaving}
-          disabledReason={isUploading ? setupText.uploading : null}
-          onPress={handleSubmit((home) => saveStep(home), reportInvalidForm)}
-        />
-      }
+      isSaving={isSaving}
+      onSave={handleSubmit((home) => saveStep(home), reportInvalidForm)}
     >
       <HomeNotice profile={profile} verification={verification} />
       <UserDetailCard icon="location-outline" label={text.addressLabel} value={homeAddress} />
@@ -81,7 +72,7 @@ function HomeForm({ profile, verification }: VerificationState) {
         )}
       />
       <HomeFactsFields control={control} />
-    </Page>
+    </StepFormPage>
   );
 }
 

@@ -3,17 +3,15 @@ import { useState } from 'react';
 import { isIdentityApproved, type Verification } from '../../../../domain/verification';
 import { OwnCaregiverLoader } from '../../../components/caregiver/OwnCaregiverLoader';
 import { SupportButton } from '../../../components/SupportButton';
-import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { useIsUploadingPhoto } from '../../../hooks/usePhotoUpload';
-import { identityStepText as text, setupStepText, setupText } from '../../../i18n/caregiverSetup';
-import { commonText } from '../../../i18n/common';
+import { identityStepText as text, setupStepText } from '../../../i18n/caregiverSetup';
 import { discardMedia } from '../../../services/media';
 import { IdentityPhotoCard } from '../components/IdentityPhotoCard';
 import { UserDetailCard } from './UserDetailCard';
+import { StepFormPage } from './StepFormPage';
 import { useStepSave } from './useStepSave';
 
 const { title } = setupStepText.identity;
@@ -32,36 +30,29 @@ function usePhotoVersions(savedUrl: string | null) {
 
 function IdentityForm({ verification }: { verification: Verification }) {
   const { name } = useCurrentUser();
-  const isUploading = useIsUploadingPhoto();
   const idPhoto = usePhotoVersions(verification.idPhotoUrl);
   const selfie = usePhotoVersions(verification.selfieUrl);
   const { saveStep, isSaving } = useStepSave(
     'caregivers.saveIdentity',
-    idPhoto.isChanged || selfie.isChanged || isUploading,
+    idPhoto.isChanged || selfie.isChanged,
     () => [...idPhoto.replacedUrls, ...selfie.replacedUrls].forEach(discardMedia),
   );
 
   const photos =
     idPhoto.url && selfie.url ? { idPhotoUrl: idPhoto.url, selfieUrl: selfie.url } : null;
-  const missingPhotoReason = photos ? null : text.photoMissing;
 
   return (
-    <Page
+    <StepFormPage
       title={title}
-      footer={
-        <Button
-          label={commonText.save}
-          isLoading={isSaving}
-          disabledReason={isUploading ? setupText.uploading : missingPhotoReason}
-          onPress={() => photos && saveStep(photos)}
-        />
-      }
+      isSaving={isSaving}
+      disabledReason={photos ? null : text.photoMissing}
+      onSave={() => photos && saveStep(photos)}
     >
       <Notice icon="lock-closed" text={text.privacy} />
       <UserDetailCard icon="person-outline" label={text.nameLabel} value={name} />
       <IdentityPhotoCard kind="idPhoto" url={idPhoto.url} onUploaded={idPhoto.addUrls} />
       <IdentityPhotoCard kind="selfie" url={selfie.url} onUploaded={selfie.addUrls} />
-    </Page>
+    </StepFormPage>
   );
 }
 

@@ -4,18 +4,16 @@ import { hasStayRates, type Caregiver } from '../../../../domain/caregiver';
 import { isStay, SERVICES } from '../../../../domain/schedule';
 import { OwnCaregiverLoader } from '../../../components/caregiver/OwnCaregiverLoader';
 import { AppText } from '../../../components/ui/AppText';
-import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
-import { Page } from '../../../components/ui/Page';
 import { Section } from '../../../components/ui/Section';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { servicesText as text } from '../../../i18n/caregiverServices';
 import { setupStepText } from '../../../i18n/caregiverSetup';
-import { commonText } from '../../../i18n/common';
 import { DogLimitsFields } from '../components/DogLimitsFields';
 import { ServiceRatesFields } from '../components/ServiceRatesFields';
 import { WalkAreasField } from '../components/WalkAreasField';
 import { buildServicesFormValues, servicesFormSchema } from '../servicesForm';
+import { StepFormPage } from './StepFormPage';
 import { useStepSave } from './useStepSave';
 
 const { title } = setupStepText.services;
@@ -31,15 +29,10 @@ function ServicesForm({ caregiver }: { caregiver: Caregiver }) {
   );
 
   return (
-    <Page
+    <StepFormPage
       title={title}
-      footer={
-        <Button
-          label={commonText.save}
-          isLoading={isSaving}
-          onPress={handleSubmit((services) => saveStep(services), reportInvalidForm)}
-        />
-      }
+      isSaving={isSaving}
+      onSave={handleSubmit((services) => saveStep(services), reportInvalidForm)}
     >
       <AppText color="secondary">{text.intro}</AppText>
       <View className="gap-3">
@@ -55,7 +48,7 @@ function ServicesForm({ caregiver }: { caregiver: Caregiver }) {
       <Section title={text.limitsTitle}>
         <DogLimitsFields control={control} hasSavedCapacity={hasStayRates(caregiver.rates)} />
       </Section>
-    </Page>
+    </StepFormPage>
   );
 }
 

@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ActionName } from '../../../../domain/contract';
 import { useActionMutation } from '../../../hooks/useActionMutation';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
+import { useIsUploadingPhoto } from '../../../hooks/usePhotoUpload';
 import { useToast } from '../../../hooks/useToast';
 import { setupText } from '../../../i18n/caregiverSetup';
 
@@ -14,7 +15,8 @@ export function useStepSave<Name extends ActionName>(
 ) {
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const { allowLeaving } = useDiscardConfirmation(hasUnsavedChanges);
+  const isUploading = useIsUploadingPhoto();
+  const { allowLeaving } = useDiscardConfirmation(hasUnsavedChanges || isUploading);
   const { mutate, isPending } = useActionMutation(action, {
     onSuccess() {
       onSaved?.();

@@ -58,10 +58,13 @@ function TodayPage({ documents }: { documents: CaregiverDocuments }) {
     >
       {(level !== 'visible' || verification.status !== 'approved') && (
         <SetupStatusCard documents={documents} today={today}>
-          <Button size="compact" label={setupText.open} onPress={openSetup} />
+          <Button
+            size="compact"
+            label={verification.status === 'pending' ? setupText.open : setupText.complete}
+            onPress={openSetup}
+          />
         </SetupStatusCard>
       )}
-      <RunningOutNotice caregiver={documents} today={today} onOpenDates={openCalendar} />
       <ResourceView resource={openBookings}>
         {(bookings) => {
           const agenda = buildAgenda(bookings, now);
@@ -74,6 +77,16 @@ function TodayPage({ documents }: { documents: CaregiverDocuments }) {
           );
         }}
       </ResourceView>
+      {openBookings.hasMore && (
+        <Button
+          variant="secondary"
+          size="compact"
+          label={commonText.showMore}
+          isLoading={openBookings.isLoadingMore}
+          onPress={openBookings.loadMore}
+        />
+      )}
+      <RunningOutNotice caregiver={documents} today={today} onOpenDates={openCalendar} />
       <PendingReviews now={now} />
     </Page>
   );
