@@ -74,7 +74,7 @@ export function countFreeCapacity(holds: readonly Hold[], homeCapacity: number, 
 }
 
 /** Returns true if the home is at capacity at every moment of `day`. */
-export function isFullAllDay(holds: readonly Hold[], homeCapacity: number, day: Day): boolean {
+function isFullAllDay(holds: readonly Hold[], homeCapacity: number, day: Day): boolean {
   const { startAt, endAt } = getDayPeriod(day);
   // Occupancy falls only when a stay ends, so the minimum is at midnight or at a departure.
   const departures = holds
