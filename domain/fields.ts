@@ -4,7 +4,7 @@ import { BOROUGH_IDS } from './boroughs';
 import { LIMITS } from './limits';
 import { parsePesos } from './money';
 import { parsePhone } from './phone';
-import { normalizeLine } from './text';
+import { normalizeLine, removeLoneSurrogates } from './text';
 
 /** Causes of a rejected field that zod has no issue code for. The app words each in Spanish. */
 export type FieldErrorCode =
@@ -52,7 +52,7 @@ export const mediaUrlSchema = z.string().min(1).max(500);
 
 export const nameSchema = buildLineSchema(LIMITS.nameLength).min(1);
 export const addressLineSchema = buildLineSchema(LIMITS.addressLength).min(1);
-export const noteSchema = z.string().trim().max(LIMITS.noteLength);
+export const noteSchema = z.string().overwrite(removeLoneSurrogates).trim().max(LIMITS.noteLength);
 export const reasonSchema = noteSchema.min(1);
 export const phoneSchema = buildParsedTextSchema(parsePhone, 'phoneInvalid');
 export const pesosTextSchema = buildParsedTextSchema(parsePesos, 'amountInvalid');
