@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { LOOPBACK_HOST } from './dev/environment';
-import { findChromiumPath } from './dev/tools/preflight';
+import { getChromiumLaunchOptions } from './dev/tools/preflight';
 import { getTestStack } from './dev/tools/stack';
 
 const { ports } = getTestStack();
@@ -25,10 +25,7 @@ export default defineConfig({
     timezoneId: 'America/Mexico_City',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromiumPath(),
-      args: ['--disable-background-networking', '--disable-gpu', '--disable-quic'],
-    },
+    launchOptions: getChromiumLaunchOptions(),
   },
   webServer: { command: `tsx dev/tools/serveWeb.ts dev/dist ${ports.app}`, url: baseURL },
 });

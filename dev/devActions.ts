@@ -14,7 +14,8 @@ export interface SentNotification extends Notification {
 export type DevRequest =
   | { action: 'getState' }
   | { action: 'advanceClock'; durationMs: number }
-  | { action: 'resetClock' };
+  | { action: 'resetClock' }
+  | { action: 'clearSignInLimits'; address: string };
 
 export interface DevState {
   serverTime: Instant;

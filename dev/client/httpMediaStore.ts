@@ -1,4 +1,3 @@
-import { FUNCTIONS_REGION } from '../../domain/contract/endpoint';
 import { AppError } from '../../domain/errors';
 import type { MediaStore } from '../../src/ports/mediaStore';
 import { DEV_MEDIA_URL_PREFIX } from '../environment';
@@ -7,20 +6,19 @@ const HTTP_CONFLICT = 409;
 const HTTP_CONTENT_TOO_LARGE = 413;
 
 interface HttpMediaStoreOptions {
-  /** The functions emulator's origin followed by the project id. */
-  projectUrl: string;
+  functionsUrl: string;
   getIdToken: () => Promise<string>;
   readFileBytes: (uri: string) => Promise<ArrayBuffer>;
 }
 
 /** Stores files through the `devMedia` function, so that every device sees the same photos. */
 export function createHttpMediaStore({
-  projectUrl,
+  functionsUrl,
   getIdToken,
   readFileBytes,
 }: HttpMediaStoreOptions): MediaStore {
   function getDownloadUri(url: string): string {
-    return url.replace(DEV_MEDIA_URL_PREFIX, `${projectUrl}/${FUNCTIONS_REGION}/devMedia/`);
+    return url.replace(DEV_MEDIA_URL_PREFIX, `${functionsUrl}/devMedia/`);
   }
 
   async function sendRequest(method: string, url: string, body?: ArrayBuffer): Promise<void> {

@@ -11,26 +11,27 @@ import { setConfiguration } from '../../src/services/configuration';
 import { ENVIRONMENT_SETTINGS } from '../../src/services/environmentSettings';
 import { getFirebaseClients } from '../../src/services/firebase';
 import { getDatabase } from '../../src/services/firestore';
+import { consoleCrashReporter } from './consoleCrashReporter';
+import { deviceMediaStore } from './deviceMediaStore';
 import { devWalletSheet, DevWalletSheetHost } from './devWalletSheet';
 import { readFileBytes } from './fileBytes';
 import { createHttpMediaStore } from './httpMediaStore';
-import { STACK_ADDRESS } from './stackAddress';
+import { DevPanel } from './panel/DevPanel';
+import { callableClient, STACK_ADDRESS } from './stackAddress';
 
 const { hostname, ports, projectId } = STACK_ADDRESS;
+const { functionsUrl } = callableClient;
+const httpMediaStore = createHttpMediaStore({ functionsUrl, getIdToken, readFileBytes });
 
 setConfiguration({
   firebase: { apiKey: 'emulator', projectId },
   supportPhone: ENVIRONMENT_SETTINGS.supportPhone ?? '+52 55 0000 0000',
   privacyUrl: ENVIRONMENT_SETTINGS.privacyUrl ?? 'https://apapacho.example/privacidad',
   termsUrl: ENVIRONMENT_SETTINGS.termsUrl ?? 'https://apapacho.example/terminos',
-  mediaStore: createHttpMediaStore({
-    projectUrl: `http://${hostname}:${ports.functions}/${projectId}`,
-    getIdToken,
-    readFileBytes,
-  }),
+  mediaStore: process.env.EXPO_PUBLIC_DEV_MEDIA === 'device' ? deviceMediaStore : httpMediaStore,
   // The server's stand-in records notifications for every user, so no device has to register.
   notifier: { register: async () => {}, unregister: async () => {} },
-  crashReporter: { record: (error) => console.error(error) },
+  crashReporter: consoleCrashReporter,
   walletSheet: devWalletSheet,
 });
 
@@ -46,6 +47,7 @@ function DevApp() {
   return (
     <App>
       <DevWalletSheetHost />
+      {!('isDevPanelHidden' in globalThis) && <DevPanel />}
     </App>
   );
 }

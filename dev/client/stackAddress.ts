@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { createCallableClient } from '../callableClient';
 import { getPorts, getProjectId } from '../environment';
 
 // The emulators run on the machine that served this bundle.
@@ -12,3 +13,5 @@ export const STACK_ADDRESS = {
   ports: getPorts(Number(port)),
   projectId: getProjectId(Number(port)),
 };
+
+export const callableClient = createCallableClient(hostname, Number(port));

@@ -1,4 +1,4 @@
-import { createRandom, getCyclicItem } from '../random';
+import { getCyclicItem } from '../random';
 import {
   ACCENTS,
   drawCircle,
@@ -22,13 +22,13 @@ const COATS = [
   { body: '#A3A8AD', ears: '#6F757C', muzzle: '#F1F2F3' },
 ];
 
-/** Draws a sitting dog, 100 units tall, with its paws at the origin. */
+/** Draws a sitting dog, 100 units tall, with its paws at the origin. Variants repeat every six. */
 export function drawDog(variant: number): string[] {
-  const random = createRandom(variant);
   const coat = getCyclicItem(COATS, variant);
-  const ear = random.pickBoolean(65)
-    ? drawEllipse(23, -70, 8.5, 18, coat.ears, -16)
-    : drawPath('M8-91C16-104 23-107 25-104C28-97 26-86 22-78z', coat.ears);
+  const ear =
+    variant % 2 === 1
+      ? drawEllipse(23, -70, 8.5, 18, coat.ears, -16)
+      : drawPath('M8-91C16-104 23-107 25-104C28-97 26-86 22-78z', coat.ears);
 
   return [
     drawEllipse(0, 0, 40, 5, SHADOW),
@@ -41,10 +41,10 @@ export function drawDog(variant: number): string[] {
     drawEllipse(0, -36, 10, 17, coat.muzzle),
     drawLine('M0-18V-3', coat.ears, 2),
     drawSymmetric([drawEllipse(10, -2.5, 8.5, 5, coat.muzzle)]),
-    drawLine('M-16-53Q0-43 16-53', random.pickItem(ACCENTS), 5),
+    drawLine('M-16-53Q0-43 16-53', getCyclicItem(ACCENTS, variant % COATS.length), 5),
     drawCircle(0, -44, 3.5, '#F2C14E'),
     drawEllipse(0, -72, 23, 21, coat.body),
-    random.pickBoolean(40) ? drawPath('M-2-92H2L6-70H-6z', coat.muzzle) : '',
+    variant % 3 === 2 ? drawPath('M-2-92H2L6-70H-6z', coat.muzzle) : '',
     drawSymmetric([ear, drawCircle(9.5, -76, 3, INK), drawCircle(10.3, -77, 1, '#FFFFFF')]),
     drawEllipse(0, -63, 12.5, 10, coat.muzzle),
     drawRect(-3.4, -61, 6.8, 9, '#E8798A', 3.4),

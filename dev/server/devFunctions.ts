@@ -3,6 +3,7 @@ import path from 'node:path';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 
+import { getSignInRecordRef } from '../../functions/src/accounts/signInRecord';
 import { createContextProvider, createFunctions } from '../../functions/src/createFunctions';
 import { runSweeps } from '../../functions/src/sweeps';
 import type { DevRequest, DevState, MailboxMessage, SentNotification } from '../devActions';
@@ -13,6 +14,7 @@ import { createMediaFunction } from './mediaFunction';
 import { createMovableClock } from './movableClock';
 import { createRecordingNotifier } from './recordingNotifier';
 import { createFirestoreRecordStore } from './recordStore';
+import { ensureActiveWalk } from './walkSetup';
 
 if (!process.env.FUNCTIONS_EMULATOR) {
   throw new Error('The dev functions entry requires FUNCTIONS_EMULATOR and must not be deployed');
@@ -46,6 +48,9 @@ export const getContext = createContextProvider(() => {
 });
 
 async function handleDevRequest(request: DevRequest): Promise<DevState> {
+  if (request.action === 'clearSignInLimits') {
+    await getSignInRecordRef(getFirestore(), request.address).delete();
+  }
   if (request.action === 'resetClock') clock.setOffsetMs(0);
   if (request.action === 'advanceClock') {
     clock.setOffsetMs(clock.getOffsetMs() + request.durationMs);
@@ -64,5 +69,6 @@ async function handleDevRequest(request: DevRequest): Promise<DevState> {
 export const devFunctions = {
   ...createFunctions(getContext),
   devTools: onCall<DevRequest>((request) => handleDevRequest(request.data)),
+  devWalk: onCall(() => ensureActiveWalk(getContext())),
   devMedia: createMediaFunction(getContext, mediaFiles),
 };

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 
-import type { ActionInput, ActionName, ActionOutput } from '../../domain/contract';
+import type { ActionInput, ActionName } from '../../domain/contract';
 import { createServerContext, type ServerAdapters } from '../../functions/src/core/context';
-import { dispatchAction } from '../../functions/src/dispatch';
 import type { Clock } from '../../functions/src/ports/clock';
 import type { MailboxMessage, SentNotification } from '../devActions';
 import { createLedgerGateway, type LedgerEntry } from './ledgerGateway';
+import { createLocalActionCaller } from './localActionCaller';
 import { createMailbox } from './mailbox';
 import { createMediaFiles } from './mediaFiles';
 import { createRecordingNotifier } from './recordingNotifier';
@@ -52,7 +52,7 @@ export function createLocalServer({
     action: Name,
     input: ActionInput<Name>,
   ) {
-    return dispatchAction(context, { action, input }, userId) as Promise<ActionOutput<Name>>;
+    return createLocalActionCaller(context, userId)(action, input);
   }
 
   async function close(): Promise<void> {

@@ -23,14 +23,15 @@ export function assertEmulatorPrerequisites(): void {
   }
 }
 
-export function findChromiumPath(): string {
+export function getChromiumLaunchOptions() {
   const chromiumPath =
     process.env.CHROMIUM_PATH ??
     CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
   if (!chromiumPath) {
     throw new SetupError('`chromium` is not on PATH. Install Chromium or set CHROMIUM_PATH.');
   }
-  return chromiumPath;
+  const args = ['--disable-background-networking', '--disable-gpu', '--disable-quic'];
+  return { executablePath: chromiumPath, args };
 }
 
 export async function assertPortsFree(host: string, ports: number[]): Promise<void> {

@@ -4,14 +4,14 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 import { onTestFinished } from 'vitest';
 
-import { createTestServer } from './server';
+import { openTestServer } from './server';
 
 // The client SDK logs every denied write, which these tests cause on purpose.
 setLogLevel('silent');
 
 /** Creates a test server, and client connections to its database under `firestore.rules`. */
-export async function createRulesEnvironment() {
-  const server = createTestServer();
+export async function openRulesEnvironment() {
+  const server = openTestServer();
   // Rules compare against `request.time`, which is always the real time.
   server.clock.setTime(Date.now());
 
@@ -19,7 +19,6 @@ export async function createRulesEnvironment() {
     projectId: server.projectId,
     firestore: { rules: readFileSync('firestore.rules', 'utf8') },
   });
-  onTestFinished(() => environment.cleanup());
 
   /** Connects as `userId`, or signed out if it is null. */
   function connectClient(userId: string | null) {
@@ -29,5 +28,17 @@ export async function createRulesEnvironment() {
     return context.firestore();
   }
 
-  return { server, connectClient };
+  async function close() {
+    await environment.cleanup();
+    await server.close();
+  }
+
+  return { server, connectClient, close };
+}
+
+/** Opens a rules environment that is closed when the current test finishes. */
+export async function createRulesEnvironment() {
+  const environment = await openRulesEnvironment();
+  onTestFinished(environment.close);
+  return environment;
 }
