@@ -7,6 +7,7 @@ export const accountText = {
     photo: 'Foto (opcional)',
     removePhoto: 'Quitar foto',
     waitForPhoto: 'Espera a que termine de subir la foto.',
+    invalid: 'Falta completar o corregir un dato.',
     name: 'Nombre completo',
     nameHint: 'Los demás solo ven tu primer nombre y una inicial.',
     caregiverNameHint:
@@ -19,7 +20,7 @@ export const accountText = {
   },
   setup: {
     title: 'Crea tu perfil',
-    subtitle: 'Un último paso y listo',
+    subtitle: 'Cuéntanos un poco de ti',
     submit: 'Crear perfil',
   },
   edit: {

@@ -3,6 +3,8 @@ import type { Day } from '../../domain/time';
 import { commonText } from './common';
 import { formatCount } from './format';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function formatDogAge(ageInMonths: number): string {
   if (ageInMonths >= 12) return formatCount(Math.floor(ageInMonths / 12), 'año');
   return ageInMonths === 0 ? 'Menos de 1 mes' : formatCount(ageInMonths, 'mes', 'meses');
@@ -13,8 +15,9 @@ export function formatDogFacts(
   { breed, size, birthDate, weightKg }: Pick<Dog, 'breed' | 'size' | 'birthDate' | 'weightKg'>,
   today: Day,
 ): string {
-  const age = birthDate && formatDogAge(getAgeInMonths(birthDate, today));
-  const weight = weightKg && `${weightKg} kg`;
+  const age =
+    birthDate && formatDogAge(getAgeInMonths(birthDate, today)).replaceAll(' ', NO_BREAK_SPACE);
+  const weight = weightKg && `${weightKg}${NO_BREAK_SPACE}kg`;
   return [breed, commonText.dogSizes[size], age, weight].filter(Boolean).join(' · ');
 }
 

@@ -1,4 +1,5 @@
 import { createOwner } from '../../dev/factories/users';
+import { renderIllustration } from '../../dev/illustrations/render';
 import { readDocument } from '../../functions/src/core/firestore';
 import { addDog, openMyDogs, signUp } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
@@ -32,6 +33,33 @@ test('weight and birth date are saved as people type them', async ({ openApp, se
     weightKg: 4.5,
     birthDate: '2020-05-02',
   });
+});
+
+test('a chosen photo is uploaded and saved with the dog', async ({ openApp, server }) => {
+  const owner = await createOwner(server);
+  const page = await openApp(owner, `/perro/${owner.dogs[0].id}`);
+  const buffer = await renderIllustration('dog', 0);
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Elegir foto' }).click();
+  await (await fileChooser).setFiles({ name: 'canela.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(page.getByRole('button', { name: 'Quitar foto' })).toBeVisible();
+  await page.getByRole('button', { name: 'Guardar' }).click();
+
+  await expect(page.getByText('Guardamos a Canela.')).toBeVisible();
+  const dog = await readDocument(server.context.db, 'dogs', owner.dogs[0].id);
+  expect(dog.photoUrl).toContain(`/${owner.id}/photos/`);
+});
+
+test("the browser's Back asks before it discards a typed dog", async ({ openApp, server }) => {
+  const page = await openApp(await createOwner(server), '/perros');
+  await page.getByRole('button', { name: 'Agregar perro' }).click();
+  await page.getByRole('textbox', { name: 'Nombre' }).fill('Toby');
+
+  await page.goBack();
+  await page.getByRole('button', { name: 'Seguir editando' }).click();
+  await expect(page.getByRole('textbox', { name: 'Nombre' })).toHaveValue('Toby');
+  await expect(page).toHaveURL(/\/perros\/nuevo$/);
 });
 
 test('removing a dog archives it', async ({ openApp, server }) => {

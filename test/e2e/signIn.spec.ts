@@ -1,5 +1,5 @@
-import { readDocument } from '../../functions/src/core/firestore';
 import { findAccountByAddress } from '../../functions/src/accounts/accountLookup';
+import { readDocument } from '../../functions/src/core/firestore';
 import { requestCode, signInWithCode, signUp } from './support/accountSteps';
 import { readSignInCode } from './support/devTools';
 import { expect, test } from './support/fixtures';

@@ -100,7 +100,10 @@ test('profile', async ({ openApp, server }) => {
 });
 
 test('profile with both roles and an open booking', async ({ openApp, server }) => {
-  const caregiver = await createCaregiver(server, { roles: ['owner', 'caregiver'] });
+  const caregiver = await createCaregiver(server, {
+    email: 'mariana@example.com',
+    roles: ['owner', 'caregiver'],
+  });
   await createBooking(server, { owner: await createOwner(server), caregiver });
   const page = await openApp(caregiver, '/perfil');
   await expect(page.getByRole('radio', { name: 'Cuidar perros' })).toBeVisible();

@@ -25,8 +25,8 @@ export function PhotoField({ subject, value, onChange }: PhotoFieldProps) {
 
   return (
     <Field label={accountText.form.photo}>
-      <View className="flex-row items-center gap-4">
-        <View>
+      <View className="flex-row items-center gap-2">
+        <View className="pb-2 pr-4">
           <Thumbnail url={value} size={104} />
           {value !== null && (
             <View className="absolute bottom-0 right-0">

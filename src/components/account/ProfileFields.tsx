@@ -2,8 +2,10 @@ import { Controller } from 'react-hook-form';
 
 import type { ProfileForm } from '../../hooks/account/useProfileForm';
 import { accountText } from '../../i18n/account';
+import { Field } from '../form/Field';
 import { FormTextField } from '../form/FormTextField';
 import { AddressField } from '../places/AddressField';
+import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { PhotoField } from './PhotoField';
 
@@ -12,12 +14,12 @@ const text = accountText.form;
 interface ProfileFieldsProps {
   form: ProfileForm;
   isCaregiver: boolean;
-  isNameLocked?: boolean;
+  /** A verified name, which is shown in place of its field. */
+  lockedName?: string;
 }
 
-export function ProfileFields({ form, isCaregiver, isNameLocked = false }: ProfileFieldsProps) {
+export function ProfileFields({ form, isCaregiver, lockedName }: ProfileFieldsProps) {
   const { control, setFocus } = form;
-  const nameHint = isCaregiver ? text.caregiverNameHint : text.nameHint;
 
   return (
     <>
@@ -28,18 +30,24 @@ export function ProfileFields({ form, isCaregiver, isNameLocked = false }: Profi
           <PhotoField subject="user" value={field.value} onChange={field.onChange} />
         )}
       />
-      <FormTextField
-        control={control}
-        name="name"
-        label={text.name}
-        hint={isNameLocked ? text.lockedNameHint : nameHint}
-        readOnly={isNameLocked}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('phone')}
-      />
+      {lockedName ? (
+        <Field label={text.name} hint={text.lockedNameHint}>
+          <AppText>{lockedName}</AppText>
+        </Field>
+      ) : (
+        <FormTextField
+          control={control}
+          name="name"
+          label={text.name}
+          hint={isCaregiver ? text.caregiverNameHint : text.nameHint}
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('phone')}
+        />
+      )}
       <FormTextField
         control={control}
         name="phone"

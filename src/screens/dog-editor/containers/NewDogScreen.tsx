@@ -7,7 +7,6 @@ import { Page } from '../../../components/ui/Page';
 import { useUserId } from '../../../hooks/useCurrentUser';
 import { useDogs } from '../../../hooks/useDogs';
 import { useToast } from '../../../hooks/useToast';
-import { commonText } from '../../../i18n/common';
 import { dogsText } from '../../../i18n/dogs';
 import { createDog, MAX_LISTED_DOGS } from '../../../services/dogs';
 import { DogFields } from '../components/DogFields';
@@ -26,21 +25,18 @@ export function NewDogScreen() {
     onSuccess: (_, dog) => closeForm(dogsText.saved(dog.name)),
     onError: showError,
   });
-  const submitDog = form.handleSubmit((values) =>
-    creation.mutate({ ...values, id, ownerId, archived: false }),
-  );
 
   return (
     <Page
       title={dogsText.add}
       footer={
         <SaveButton
-          label={commonText.save}
-          isLoading={creation.isPending}
+          form={form}
+          isSaving={creation.isPending}
           disabledReason={
             otherDogs.length >= MAX_LISTED_DOGS ? dogsText.limitReached(MAX_LISTED_DOGS) : null
           }
-          onPress={submitDog}
+          onSave={(values) => creation.mutate({ ...values, id, ownerId, archived: false })}
         />
       }
     >

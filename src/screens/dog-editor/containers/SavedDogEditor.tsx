@@ -7,7 +7,6 @@ import { Button } from '../../../components/ui/Button';
 import { Page } from '../../../components/ui/Page';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useToast } from '../../../hooks/useToast';
-import { commonText } from '../../../i18n/common';
 import { dogsText } from '../../../i18n/dogs';
 import { updateDog } from '../../../services/dogs';
 import { DogFields } from '../components/DogFields';
@@ -38,13 +37,7 @@ export function SavedDogEditor({ dog }: { dog: Dog }) {
   return (
     <Page
       title={dogsText.editTitle}
-      footer={
-        <SaveButton
-          label={commonText.save}
-          isLoading={update.isPending}
-          onPress={form.handleSubmit((values) => update.mutate(values))}
-        />
-      }
+      footer={<SaveButton form={form} isSaving={update.isPending} onSave={update.mutate} />}
     >
       <DogFields control={form.control} />
       <Button

@@ -28,15 +28,17 @@ export function DogRow({ dog, today, onPress }: DogRowProps) {
     >
       <DogThumbnail url={dog.photoUrl} size={72} />
       <View className="flex-1 gap-1">
-        <AppText variant="heading" numberOfLines={2}>
-          {dog.name}
-        </AppText>
+        <View className="flex-row items-center gap-2">
+          <AppText variant="heading" numberOfLines={2} className="flex-1">
+            {dog.name}
+          </AppText>
+          <Icon name="pencil" size={18} color="brand" />
+        </View>
         <AppText variant="small" color="secondary">
           {facts}
         </AppText>
         {takesMedication && <Chip tone="warning" icon="medkit" label={dogsText.takesMedication} />}
       </View>
-      <Icon name="chevron-forward" />
     </PressableCard>
   );
 }

@@ -14,7 +14,6 @@ import { useActionMutation } from '../../../hooks/useActionMutation';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { accountText } from '../../../i18n/account';
-import { commonText } from '../../../i18n/common';
 
 const text = accountText.edit;
 
@@ -23,6 +22,7 @@ export function EditProfileScreen() {
   const requestConfirmation = useConfirm();
   const isCaregiver = user.roles.includes('caregiver');
   const caregiverProfile = useOwnCaregiverProfile().data;
+  const isVerified = caregiverProfile && isIdentityApproved(caregiverProfile);
   // Until the caregiver profile has loaded, a move may or may not pause hosting.
   const mayBeHosting = isCaregiver && caregiverProfile?.home !== null;
 
@@ -48,18 +48,12 @@ export function EditProfileScreen() {
   return (
     <Page
       title={text.title}
-      footer={
-        <SaveButton
-          label={commonText.save}
-          isLoading={updateProfile.isPending}
-          onPress={form.handleSubmit(saveProfile)}
-        />
-      }
+      footer={<SaveButton form={form} isSaving={updateProfile.isPending} onSave={saveProfile} />}
     >
       <ProfileFields
         form={form}
         isCaregiver={isCaregiver}
-        isNameLocked={caregiverProfile ? isIdentityApproved(caregiverProfile) : false}
+        lockedName={isVerified ? user.name : undefined}
       />
     </Page>
   );

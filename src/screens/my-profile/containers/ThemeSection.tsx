@@ -7,9 +7,9 @@ import { themeSelected, type ThemePreference } from '../../../store/settings';
 const { themeTitle, themes } = accountText.profile;
 
 const THEME_OPTIONS: Option<ThemePreference>[] = [
-  { value: 'system', label: themes.system, icon: 'contrast' },
-  { value: 'light', label: themes.light, icon: 'sunny' },
-  { value: 'dark', label: themes.dark, icon: 'moon' },
+  { value: 'system', label: themes.system },
+  { value: 'light', label: themes.light },
+  { value: 'dark', label: themes.dark },
 ];
 
 export function ThemeSection() {

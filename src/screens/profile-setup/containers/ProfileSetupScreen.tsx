@@ -37,8 +37,9 @@ export function ProfileSetupScreen() {
       footer={
         <SaveButton
           label={text.submit}
-          isLoading={createProfile.isPending || createProfile.isSuccess}
-          onPress={form.handleSubmit((profile) => createProfile.mutate({ ...profile, roles }))}
+          form={form}
+          isSaving={createProfile.isPending || createProfile.isSuccess}
+          onSave={(profile) => createProfile.mutate({ ...profile, roles })}
         />
       }
     >

@@ -15,15 +15,16 @@ export function WelcomeScreen() {
   const { data: capabilities, error, retry } = useCapabilities();
 
   return (
-    <WelcomeFrame footer={<SignInAddressForm capabilities={capabilities} />}>
+    <WelcomeFrame>
       <ErrorNotice error={error}>
         <Button variant="secondary" size="compact" label={commonText.retry} onPress={retry} />
       </ErrorNotice>
       {capabilities && <UnavailableFeaturesNotice capabilities={capabilities} />}
       <RoleChoiceField />
+      <SignInAddressForm capabilities={capabilities} />
       <View>
-        <SupportButton variant="text" />
         <LegalLinks />
+        <SupportButton variant="text" />
       </View>
     </WelcomeFrame>
   );
