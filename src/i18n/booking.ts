@@ -3,6 +3,10 @@ import type { NextAction } from '../../domain/bookingFlow/nextAction';
 export const bookingText = {
   title: 'Reserva',
   open: 'Ver reserva',
+  openList: 'Ver mis reservas',
+  notFoundTitle: 'No encontramos esta reserva',
+  notFoundText: 'Puede que el enlace esté incompleto o que la reserva sea de otra cuenta.',
+  details: 'Detalles',
   service: 'Servicio',
   dogs: (dogCount: number) => (dogCount === 1 ? 'Perro' : 'Perros'),
   timeline: 'Historial',
@@ -34,8 +38,8 @@ export const guidanceText = {
       `${name} no ha iniciado el servicio. Escríbele o avísanos si no se presentó.`,
   },
   caregiver: {
-    requested: (name: string, deadline: string) =>
-      `${name} espera tu respuesta hasta ${deadline}. Antes de aceptar, revisa la ficha de cuidado.`,
+    requested: (name: string) =>
+      `${name} espera tu respuesta. Antes de aceptar, revisa la ficha de cuidado.`,
     accepted: (name: string, deadline: string) =>
       `${name} tiene hasta ${deadline} para pagar. Mientras tanto, el lugar queda apartado.`,
     paid: (name: string, startTime: string) =>

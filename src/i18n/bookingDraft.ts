@@ -20,9 +20,7 @@ export const caregiverScreenText = {
 
 export const summaryText = {
   title: 'Resumen',
-  recap: 'Tu solicitud',
-  edit: 'Cambiar',
-  editLabel: 'Cambiar servicio, fechas o perros',
+  edit: 'Cambiar servicio o fechas',
   applyChanges: 'Aplicar cambios',
   confirm: 'Confirmar solicitud',
   calculating: 'Calculando el precio…',

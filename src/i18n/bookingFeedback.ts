@@ -17,8 +17,6 @@ export const reviewText = {
   doneTitle: 'Gracias por tu opinión',
   notCompleted: 'Solo se pueden reseñar los servicios completados.',
   sectionTitle: 'Reseñas',
-  own: 'Tu reseña',
-  byAuthor: (name: string) => `Reseña de ${name}`,
 };
 
 export const problemText = {

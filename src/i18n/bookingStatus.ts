@@ -48,7 +48,6 @@ export const responseText = {
   declineTitle: '¿Por qué no puedes?',
   reason: 'Motivo',
   reasonHint: (name: string) => `${name} verá este motivo.`,
-  commonReasonsLabel: 'Motivos frecuentes',
   commonReasons: [
     'No puedo en esas fechas',
     'No me queda el horario',

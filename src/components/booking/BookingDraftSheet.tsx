@@ -64,6 +64,7 @@ export function BookingDraftSheet({
 
   return (
     <Sheet
+      isFullHeight
       title={draftText.title}
       onClose={onClose}
       footer={

@@ -1,42 +1,41 @@
 import { View } from 'react-native';
 
 import type { Booking } from '../../../domain/booking';
-import { getOtherParty, type Party } from '../../../domain/party';
+import { getOtherParty } from '../../../domain/party';
 import { commonText } from '../../i18n/common';
 import { formatList } from '../../i18n/format';
 import { formatSchedule } from '../../i18n/schedule';
 import { AppText } from '../ui/AppText';
-import { Icon, SERVICE_ICONS, type IconName } from '../ui/Icon';
+import { Icon, SERVICE_ICONS } from '../ui/Icon';
 import { UserThumbnail } from '../ui/Thumbnail';
+import type { BookingViewProps } from './BookingLoader';
 
 /** `Hospedaje · Canela y Max` */
 export function formatServiceAndDogs({ service, dogs }: Pick<Booking, 'service' | 'dogs'>): string {
   return `${commonText.services[service]} · ${formatList(dogs.map((dog) => dog.name))}`;
 }
 
-function DetailLine({ icon, text }: { icon: IconName; text: string }) {
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <Icon name={icon} size={14} />
-      <AppText variant="small" color="secondary" numberOfLines={2} className="flex-1">
-        {text}
-      </AppText>
-    </View>
-  );
-}
-
 /** Identifies a booking to `party`: the other party, the service, the dogs and the dates. */
-export function BookingHeadline({ booking, party }: { booking: Booking; party: Party }) {
+export function BookingHeadline({ booking, party, now }: BookingViewProps) {
   const counterpart = booking[getOtherParty(party)];
   return (
-    <View className="flex-row items-center gap-3">
-      <UserThumbnail url={counterpart.photoUrl} size={56} />
-      <View className="flex-1 gap-0.5">
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {counterpart.displayName}
+    <View className="gap-2.5">
+      <View className="flex-row items-center gap-3">
+        <UserThumbnail url={counterpart.photoUrl} />
+        <View className="flex-1">
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {counterpart.displayName}
+          </AppText>
+          <AppText variant="small" color="secondary" numberOfLines={1}>
+            {formatServiceAndDogs(booking)}
+          </AppText>
+        </View>
+      </View>
+      <View className="flex-row items-center gap-2">
+        <Icon name={SERVICE_ICONS[booking.service]} size={16} color="brand" />
+        <AppText variant="smallStrong" className="flex-1">
+          {formatSchedule(booking, now)}
         </AppText>
-        <DetailLine icon={SERVICE_ICONS[booking.service]} text={formatServiceAndDogs(booking)} />
-        <DetailLine icon="calendar-outline" text={formatSchedule(booking)} />
       </View>
     </View>
   );

@@ -1,15 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 
 import type { Booking } from '../../../domain/booking';
-import { AppError } from '../../../domain/errors';
+import { getErrorCode, type ErrorCode } from '../../../domain/errors';
 import { findParty, type Party } from '../../../domain/party';
 import type { Instant } from '../../../domain/time';
 import { useBooking } from '../../hooks/booking/useBooking';
 import { useUserId } from '../../hooks/useCurrentUser';
 import { useServerTime } from '../../hooks/useServerTime';
-import { ErrorState } from '../ui/EmptyState';
+import { bookingText } from '../../i18n/booking';
+import { Button } from '../ui/Button';
+import { EmptyState, ErrorState } from '../ui/EmptyState';
 import { Page } from '../ui/Page';
 import { Skeleton } from '../ui/Skeleton';
+
+const NOT_FOUND_CODES: readonly ErrorCode[] = ['notFound', 'forbidden'];
 
 /** A booking as one of its parties sees it at `now`. */
 export interface BookingViewProps {
@@ -31,6 +36,7 @@ interface BookingLoaderProps {
 
 /** Shows a loading or error page until the user's booking is available, and then `page`. */
 export function BookingLoader({ bookingId, title, page: LoadedPage }: BookingLoaderProps) {
+  const navigation = useNavigation();
   const { data: booking, error, updatedAt, retry } = useBooking(bookingId);
   const userId = useUserId();
   const now = useServerTime();
@@ -50,10 +56,24 @@ export function BookingLoader({ bookingId, title, page: LoadedPage }: BookingLoa
   }
 
   // An operator can read a booking without being one of its parties.
-  const loadError = booking ? new AppError('forbidden') : error;
+  if (booking || NOT_FOUND_CODES.includes(getErrorCode(error))) {
+    return (
+      <Page title={title}>
+        <EmptyState
+          icon="calendar"
+          title={bookingText.notFoundTitle}
+          text={bookingText.notFoundText}
+        >
+          <Button
+            label={bookingText.openList}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Bookings' }, { pop: true })}
+          />
+        </EmptyState>
+      </Page>
+    );
+  }
+
   return (
-    <Page title={title}>
-      {loadError ? <ErrorState error={loadError} onRetry={retry} /> : <Skeleton />}
-    </Page>
+    <Page title={title}>{error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton />}</Page>
   );
 }

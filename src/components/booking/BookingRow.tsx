@@ -15,21 +15,22 @@ import { describeStatus } from './BookingStatusChip';
 /** A caregiver sees the owner and their own earnings. Anyone else sees the caregiver and total. */
 export function BookingRow({ booking, onPress }: { booking: Booking; onPress: () => void }) {
   const party = findParty(booking, useUserId());
-  const status = describeStatus(booking, party, useServerTime());
+  const now = useServerTime();
+  const status = describeStatus(booking, party, now);
   const isCaregiver = party === 'caregiver';
   const { displayName } = isCaregiver ? booking.owner : booking.caregiver;
   const amount = formatMoneyShort(isCaregiver ? booking.subtotalCents : booking.totalCents);
   const labelParts = [
     displayName,
     formatServiceAndDogs(booking),
-    formatSchedule(booking),
+    formatSchedule(booking, now),
     amount,
     status.label,
   ];
 
   return (
     <PressableCard label={labelParts.join(', ')} onPress={() => onPress()} className="gap-3">
-      <BookingHeadline booking={booking} party={party ?? 'owner'} />
+      <BookingHeadline booking={booking} party={party ?? 'owner'} now={now} />
       <View className="flex-row items-center gap-3 border-t border-border pt-3">
         <View className="flex-1">
           <Chip {...status} />

@@ -1,15 +1,16 @@
 import { View } from 'react-native';
 
 import type { CareCardDog } from '../../../domain/booking';
+import { toDay } from '../../../domain/time';
+import { useServerTime } from '../../hooks/useServerTime';
 import { careCardText } from '../../i18n/bookingCare';
-import { commonText } from '../../i18n/common';
+import { dogsText, formatDogFacts } from '../../i18n/dogs';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { FactRow } from '../ui/FactRow';
-import type { IconName } from '../ui/Icon';
 import { DogThumbnail } from '../ui/Thumbnail';
 
-const NOTES: { field: keyof typeof careCardText.notes; icon: IconName }[] = [
+const NOTES = [
   { field: 'medication', icon: 'medkit' },
   { field: 'diet', icon: 'restaurant' },
   { field: 'routine', icon: 'time' },
@@ -17,15 +18,11 @@ const NOTES: { field: keyof typeof careCardText.notes; icon: IconName }[] = [
   { field: 'vaccines', icon: 'shield-checkmark' },
   { field: 'vet', icon: 'pulse' },
   { field: 'emergencyContact', icon: 'call' },
-];
+] as const;
 
 export function DogCareCard({ dog }: { dog: CareCardDog }) {
   const notes = NOTES.filter(({ field }) => dog[field] !== '');
-  const traits = [
-    dog.breed,
-    commonText.dogSizes[dog.size],
-    dog.weightKg && careCardText.weight(dog.weightKg),
-  ];
+  const today = toDay(useServerTime());
 
   return (
     <Card className="gap-3">
@@ -34,12 +31,12 @@ export function DogCareCard({ dog }: { dog: CareCardDog }) {
         <View className="flex-1">
           <AppText variant="bodyStrong">{dog.name}</AppText>
           <AppText variant="small" color="secondary">
-            {traits.filter(Boolean).join(' · ')}
+            {formatDogFacts(dog, today)}
           </AppText>
         </View>
       </View>
       {notes.map(({ field, icon }) => (
-        <FactRow key={field} icon={icon} label={careCardText.notes[field]} value={dog[field]} />
+        <FactRow key={field} icon={icon} label={dogsText.form[field].label} value={dog[field]} />
       ))}
       {notes.length === 0 && (
         <AppText variant="small" color="secondary">

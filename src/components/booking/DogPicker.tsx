@@ -42,15 +42,14 @@ export function DogPicker({ selectedDogs, onChange }: DogPickerProps) {
         <Field label={draftText.dogs} hint={dogs.length === 0 ? draftText.noDogs : undefined}>
           <View className="flex-row flex-wrap gap-2">
             {dogs.map(({ id, name }) => (
-              <View key={id} className="max-w-full">
-                <Pill
-                  role="checkbox"
-                  icon={selectedIds.includes(id) ? 'checkmark' : 'paw'}
-                  label={name}
-                  isSelected={selectedIds.includes(id)}
-                  onPress={() => toggleDog(id)}
-                />
-              </View>
+              <Pill
+                key={id}
+                role="checkbox"
+                icon={selectedIds.includes(id) ? 'checkmark' : 'paw'}
+                label={name}
+                isSelected={selectedIds.includes(id)}
+                onPress={() => toggleDog(id)}
+              />
             ))}
             <Pill icon="add" label={draftText.addDog} onPress={addDog} />
           </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { TimeOfDay } from '../../../domain/time';
 import { scheduleText } from '../../i18n/schedule';
-import { PillGroup } from '../ui/Pill';
+import { Pill } from '../ui/Pill';
 import { UnderlinedTabs } from '../ui/UnderlinedTabs';
 
 const HOURS_PER_DAY_PART = 6;
@@ -26,9 +26,7 @@ export function TimeSlotGrid({ label, times, value, onChange }: TimeSlotGridProp
     .map((dayPart, index) => ({ label: dayPart, value: index }))
     .filter((tab) => times.some((time) => getDayPartIndex(time) === tab.value));
   const activeTab = tabs.find((tab) => tab.value === selectedIndex) ?? tabs[0];
-  const options = times
-    .filter((time) => getDayPartIndex(time) === activeTab?.value)
-    .map((time) => ({ label: time, value: time }));
+  const shownTimes = times.filter((time) => getDayPartIndex(time) === activeTab?.value);
 
   return (
     <View className="gap-3">
@@ -38,7 +36,18 @@ export function TimeSlotGrid({ label, times, value, onChange }: TimeSlotGridProp
         value={activeTab?.value}
         onChange={setSelectedIndex}
       />
-      <PillGroup label={label} options={options} value={value} onChange={onChange} />
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+        {shownTimes.map((time) => (
+          <View key={time} className="min-w-[22%] grow">
+            <Pill
+              role="radio"
+              label={time}
+              isSelected={time === value}
+              onPress={() => onChange(time)}
+            />
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

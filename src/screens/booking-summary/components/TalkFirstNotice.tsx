@@ -1,8 +1,7 @@
 import type { CaregiverProfile } from '../../../../domain/caregiver';
 import type { Dog } from '../../../../domain/dog';
-import { Button } from '../../../components/ui/Button';
+import { MessageButton } from '../../../components/booking/MessageButton';
 import { Notice } from '../../../components/ui/Notice';
-import { bookingText } from '../../../i18n/booking';
 import { summaryText } from '../../../i18n/bookingDraft';
 import { getFirstName } from '../../../i18n/bookingStatus';
 import { formatList } from '../../../i18n/format';
@@ -30,13 +29,7 @@ export function TalkFirstNotice({ dogs, profile, onOpenChat }: TalkFirstNoticePr
       title={text.title}
       text={isMedicationRefused ? `${suggestion} ${text.noMedication}` : suggestion}
     >
-      <Button
-        variant="secondary"
-        size="compact"
-        icon="chatbubble-outline"
-        label={bookingText.sendMessage}
-        onPress={onOpenChat}
-      />
+      <MessageButton onPress={onOpenChat} />
     </Notice>
   );
 }

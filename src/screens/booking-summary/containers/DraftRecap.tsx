@@ -44,19 +44,10 @@ export function DraftRecap({
 
   return (
     <>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row">
         <PersonRow person={profile}>
           <RatingLabel rating={profile} />
         </PersonRow>
-        {!isPickerShown && (
-          <Button
-            variant="secondary"
-            size="compact"
-            label={summaryText.edit}
-            accessibilityLabel={summaryText.editLabel}
-            onPress={onEdit}
-          />
-        )}
       </View>
       {isPickerShown && (
         <SchedulePicker
@@ -74,6 +65,15 @@ export function DraftRecap({
           counterpart={profile}
           location={isStay(service) ? formatArea(profile) : user.homeAddress}
         />
+        {!isPickerShown && (
+          <Button
+            variant="secondary"
+            size="compact"
+            icon="create-outline"
+            label={summaryText.edit}
+            onPress={onEdit}
+          />
+        )}
       </Card>
       <DogPicker selectedDogs={dogs} onChange={(dogIds) => updateDraft({ dogIds })} />
       <TalkFirstNotice dogs={dogs} profile={profile} onOpenChat={openChat} />

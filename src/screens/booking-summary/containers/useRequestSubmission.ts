@@ -13,10 +13,12 @@ import { sendBookingRequest, type PricedRequest } from '../../../store/booking/s
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
 /** A request whose reply was lost may since have closed. Reusing its id would create nothing. */
-function useClosedRequestCleanup(): void {
+function useClosedRequestCleanup(isEnabled: boolean): void {
   const dispatch = useAppDispatch();
   const bookingId = useAppSelector((state) => state.pendingRequest.bookingId);
-  const { data: booking } = useListener(bookingId ? createBookingSource(bookingId) : null);
+  const { data: booking } = useListener(
+    isEnabled && bookingId ? { ...createBookingSource(bookingId), cacheKey: null } : null,
+  );
 
   useEffect(() => {
     if (booking && CLOSED_STATUSES.includes(booking.status)) dispatch(requestAcknowledged());
@@ -27,7 +29,6 @@ function useClosedRequestCleanup(): void {
 export function useRequestSubmission(request: BookingRequest, quote: Resource<Quote>) {
   const dispatch = useAppDispatch();
   const { exitToPayment } = useBookingNavigation();
-  useClosedRequestCleanup();
 
   const { mutate, variables, error, isPending, isSuccess } = useMutation({
     mutationFn: (pricedRequest: PricedRequest) => dispatch(sendBookingRequest(pricedRequest)),
@@ -35,6 +36,7 @@ export function useRequestSubmission(request: BookingRequest, quote: Resource<Qu
       if (!isTransientError(requestError)) quote.retry();
     },
   });
+  useClosedRequestCleanup(!isPending);
   const isSameRequest = variables && buildRequestKey(variables) === buildRequestKey(request);
 
   return {

@@ -8,6 +8,7 @@ import { ScheduleFacts } from '../../../components/booking/ScheduleFacts';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { FactRow } from '../../../components/ui/FactRow';
+import { Section } from '../../../components/ui/Section';
 import { useCareCard } from '../../../hooks/booking/useCareCard';
 import { useToast } from '../../../hooks/useToast';
 import { bookingText } from '../../../i18n/booking';
@@ -22,29 +23,31 @@ export function BookingFacts({ booking, party, now }: BookingViewProps) {
   const visitingParty = isStay(booking.service) ? 'owner' : 'caregiver';
 
   return (
-    <Card className="gap-3">
-      <ScheduleFacts schedule={booking} />
-      <FactRow
-        icon="paw"
-        label={bookingText.dogs(booking.dogs.length)}
-        value={formatList(booking.dogs.map((dog) => dog.name))}
-      />
-      <CareLocationFact
-        service={booking.service}
-        party={party}
-        counterpart={booking[getOtherParty(party)]}
-        location={address?.text ?? formatArea(booking.area)}
-        isUnpaid={UNPAID_STATUSES.includes(getEffectiveStatus(booking, now))}
-      />
-      {address && party === visitingParty && (
-        <Button
-          variant="secondary"
-          size="compact"
-          icon="navigate"
-          label={careLocationText.directions}
-          onPress={() => openMapsApp(address).catch(showError)}
+    <Section title={bookingText.details}>
+      <Card className="gap-3">
+        <ScheduleFacts schedule={booking} />
+        <FactRow
+          icon="paw"
+          label={bookingText.dogs(booking.dogs.length)}
+          value={formatList(booking.dogs.map((dog) => dog.name))}
         />
-      )}
-    </Card>
+        <CareLocationFact
+          service={booking.service}
+          party={party}
+          counterpart={booking[getOtherParty(party)]}
+          location={address?.text ?? formatArea(booking.area)}
+          isUnpaid={UNPAID_STATUSES.includes(getEffectiveStatus(booking, now))}
+        />
+        {address && party === visitingParty && (
+          <Button
+            variant="secondary"
+            size="compact"
+            icon="navigate"
+            label={careLocationText.directions}
+            onPress={() => openMapsApp(address).catch(showError)}
+          />
+        )}
+      </Card>
+    </Section>
   );
 }

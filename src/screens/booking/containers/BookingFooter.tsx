@@ -3,30 +3,34 @@ import { View } from 'react-native';
 
 import { findNextAction } from '../../../../domain/bookingFlow/nextAction';
 import { toSelection } from '../../../../domain/bookingFlow/selection';
-import { getOtherParty } from '../../../../domain/party';
 import type { BookingViewProps } from '../../../components/booking/BookingLoader';
 import { RequestResponseButtons } from '../../../components/booking/RequestResponseButtons';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useBookAgain } from '../../../hooks/booking/useBookAgain';
 import { useBookingNavigation } from '../../../hooks/booking/useBookingNavigation';
-import { useOpenThread } from '../../../hooks/chat/useOpenThread';
 import { bookingText } from '../../../i18n/booking';
 import { draftUpdated } from '../../../store/booking/draft';
 import { useAppDispatch } from '../../../store/hooks';
 
-/** The party's next action beside the chat button, or the chat alone if there is none. */
-export function BookingFooter({ booking, party, now }: BookingViewProps) {
+interface BookingFooterProps extends BookingViewProps {
+  onOpenChat: () => void;
+}
+
+/** The party's next action, or the chat if there is none. */
+export function BookingFooter({ booking, party, now, onOpenChat }: BookingFooterProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { exitToOwnerTab } = useBookingNavigation();
   const bookAgain = useBookAgain();
-  const openThread = useOpenThread();
 
-  const openChat = () => openThread(booking, booking[getOtherParty(party)]);
   const action = findNextAction(booking, party, now);
-  if (!action)
-    return <Button icon="chatbubble-outline" label={bookingText.sendMessage} onPress={openChat} />;
+  if (action === 'respond') return <RequestResponseButtons booking={booking} />;
+  if (action === null) {
+    return (
+      <Button icon="chatbubble-outline" label={bookingText.sendMessage} onPress={onOpenChat} />
+    );
+  }
 
   const params = { bookingId: booking.id };
   const handlers = {
@@ -48,15 +52,9 @@ export function BookingFooter({ booking, party, now }: BookingViewProps) {
         variant="square"
         icon="chatbubble-outline"
         label={bookingText.sendMessage}
-        onPress={openChat}
+        onPress={onOpenChat}
       />
-      <View className="flex-1">
-        {action === 'respond' ? (
-          <RequestResponseButtons booking={booking} />
-        ) : (
-          <Button label={bookingText.actions[action]} onPress={handlers[action]} />
-        )}
-      </View>
+      <Button label={bookingText.actions[action]} onPress={handlers[action]} className="flex-1" />
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { LinkRow } from '../../../components/ui/LinkRow';
 import { Page } from '../../../components/ui/Page';
 import { DataAgeLabel } from '../../../components/ui/ResourceView';
 import { Section } from '../../../components/ui/Section';
+import { useOpenThread } from '../../../hooks/chat/useOpenThread';
 import { bookingText } from '../../../i18n/booking';
 import { careCardText } from '../../../i18n/bookingCare';
 import { Earnings } from '../components/Earnings';
@@ -25,21 +26,24 @@ import { SecondaryActions } from './SecondaryActions';
 
 function BookingPage({ staleSince, ...view }: BookingPageProps) {
   const navigation = useNavigation();
+  const openThread = useOpenThread();
   const { booking, party, now } = view;
   const { id: bookingId, caregiverId } = booking;
   const status = getEffectiveStatus(booking, now);
   const isOwner = party === 'owner';
+  const openChat = () => openThread(booking, isOwner ? booking.caregiver : booking.owner);
 
   return (
     <Page
       title={bookingText.title}
       subtitle={booking.reference}
-      footer={<BookingFooter {...view} />}
+      footer={<BookingFooter {...view} onOpenChat={openChat} />}
     >
       {staleSince !== null && <DataAgeLabel updatedAt={staleSince} />}
       <LiveServiceLink booking={booking} />
       <StatusCard
         {...view}
+        onOpenChat={openChat}
         onOpenProfile={() => navigation.navigate('Caregiver', { caregiverId })}
       />
       {isOwner && booking.paymentId !== null && <ProblemReports booking={booking} />}
@@ -53,7 +57,7 @@ function BookingPage({ staleSince, ...view }: BookingPageProps) {
       )}
       <ServiceFeed booking={booking} />
       <BookingFacts {...view} />
-      {booking.reviewedBy.length > 0 && <BookingReviews booking={booking} party={party} />}
+      {booking.reviewedBy.length > 0 && <BookingReviews booking={booking} />}
       {hasCareCardAccess(booking, now) && (
         <Section title={careCardText.title}>
           <CareCardView bookingId={bookingId} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { canReportProblem, canReviewBooking } from '../../../../domain/booking';
 import { canCancelBooking } from '../../../../domain/bookingFlow/nextAction';
+import { canApplyTransition } from '../../../../domain/transitions';
 import type { BookingViewProps } from '../../../components/booking/BookingLoader';
 import { SupportButton } from '../../../components/SupportButton';
 import { Button } from '../../../components/ui/Button';
@@ -16,6 +17,7 @@ export function SecondaryActions({ booking, party, now }: BookingViewProps) {
   const bookAgain = useBookAgain();
   const params = { bookingId: booking.id };
   const isOwner = party === 'owner';
+  const canDecline = canApplyTransition(booking, 'decline', party, now);
 
   return (
     <View className="gap-3">
@@ -39,7 +41,7 @@ export function SecondaryActions({ booking, party, now }: BookingViewProps) {
           onPress={() => navigation.navigate('ReportProblem', params)}
         />
       )}
-      {canCancelBooking(booking, party, now) && (
+      {canCancelBooking(booking, party, now) && !canDecline && (
         <Button
           variant="dangerOutline"
           size="compact"

@@ -25,7 +25,7 @@ function CancelBookingPage({ booking, party, now }: BookingViewProps) {
   const isOnline = useIsOnline();
   const canCancel = canCancelBooking(booking, party, now);
   const { refund, control, cancelBooking, isCancelling, error } = useCancellation(
-    booking.id,
+    booking,
     canCancel,
   );
 
@@ -63,7 +63,7 @@ function CancelBookingPage({ booking, party, now }: BookingViewProps) {
         />
       )}
       <Card>
-        <BookingHeadline booking={booking} party={party} />
+        <BookingHeadline booking={booking} party={party} now={now} />
       </Card>
       <ResourceView resource={refund} skeleton={<Skeleton rowCount={1} />}>
         {(refundQuote) => <RefundCard booking={booking} party={party} refund={refundQuote} />}

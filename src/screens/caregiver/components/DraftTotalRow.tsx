@@ -27,7 +27,7 @@ function describeMissingQuote(isDraftComplete: boolean, error: Error | null): st
 export function DraftTotalRow({ isDraftComplete, quote, onPress }: DraftTotalRowProps) {
   return (
     <Touchable
-      accessibilityHint={summaryText.editLabel}
+      accessibilityHint={summaryText.edit}
       onPress={() => onPress()}
       className="min-h-11 flex-row items-center gap-3"
     >

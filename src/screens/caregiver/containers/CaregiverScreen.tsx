@@ -22,7 +22,7 @@ export function CaregiverScreen({ route }: StaticScreenProps<{ caregiverId: stri
   return (
     <Page
       title={caregiverScreenText.title}
-      actions={caregiver && <FavoriteButton caregiverId={caregiverId} />}
+      actions={caregiver && <FavoriteButton caregiverId={caregiverId} variant="header" />}
       footer={caregiver && canBook && <CaregiverFooter caregiver={caregiver} />}
     >
       {caregiver ? (

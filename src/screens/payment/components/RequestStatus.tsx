@@ -38,7 +38,7 @@ export function RequestStatus({ booking, now, onOpenChat, onOpenBooking }: Reque
         </AppText>
       </View>
       <Card className="gap-3">
-        <BookingHeadline booking={booking} party="owner" />
+        <BookingHeadline booking={booking} party="owner" now={now} />
         <View className="flex-row flex-wrap gap-2">
           <Button
             variant="secondary"
