@@ -60,7 +60,8 @@ export const incidentText = {
     careElsewhere: 'Compara el mapa del servicio con la casa revisada y habla con ambas personas.',
     noShow: 'Si el servicio no se dio, cancela la reserva con reembolso completo.',
     other: 'Habla con ambas personas y decide si corresponde un reembolso.',
-    notStarted: 'Pasaron 30 minutos sin que iniciara. El dinero no se mueve hasta que decidas.',
+    notStarted:
+      'Habla con quien cuida. Si ya no va a iniciar, cancela la reserva antes de cerrar el caso.',
     earlyEnd: 'Duró menos de la mitad de lo reservado. Decide si corresponde un reembolso.',
     refundOwed: 'El banco aún no lo confirma. Lo reintentamos y el caso se cierra solo.',
     chatReport: 'Lee los mensajes y habla con quien reportó.',
@@ -82,7 +83,6 @@ export const incidentText = {
 export const bookingDirectoryText = {
   searchLabel: 'Buscar una reserva',
   searchHint: 'Pega el folio, el ID o el mensaje de WhatsApp completo.',
-  searchPlaceholder: 'AP-3F9A2C1B',
   noReference: 'Aún no vemos un folio. Son las letras AP y 8 caracteres, como AP-3F9A2C1B.',
   notFoundTitle: 'No encontramos esa reserva',
   notFoundText: 'Pide que te escriban desde el botón de soporte de su reserva.',
@@ -156,7 +156,7 @@ export const auditText = {
   title: 'Bitácora',
   emptyTitle: 'Sin decisiones aún',
   emptyText: 'Aquí queda cada decisión del equipo, con su motivo.',
-  script: 'Administración del sistema',
+  script: 'Sistema',
   actions: {
     approveVerification: 'Verificación aprobada',
     rejectVerification: 'Verificación rechazada',

@@ -3,6 +3,7 @@ import { createCaregiver, getDefaultOperator } from '../../dev/factories/caregiv
 import { createOwner } from '../../dev/factories/users';
 import { commonText } from '../../src/i18n/common';
 import { expect, test } from './support/fixtures';
+import { loseNextReply } from './support/lostReply';
 
 /** The booking's total is $880. */
 async function createPaidBooking(server) {
@@ -43,14 +44,7 @@ test('a refund that is retried after a lost reply is granted once', async ({ ser
   await page.getByRole('button', { name: 'Reembolsar' }).click();
   await page.getByRole('radio', { name: 'La mitad' }).click();
   await page.getByRole('textbox', { name: 'Motivo' }).fill('Una noche menos');
-  await page.route(
-    '**/us-central1/admin',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await loseNextReply(page, 'admin.refundBooking');
 
   const confirmButton = page.getByRole('button', { name: 'Reembolsar $440.00' });
   await confirmButton.click();

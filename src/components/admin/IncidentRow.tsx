@@ -9,7 +9,7 @@ import type { IconName } from '../ui/Icon';
 import { RecordRow } from './RecordRow';
 
 const INCIDENT_ICONS: Record<IncidentKind, IconName> = {
-  cage: 'grid',
+  cage: 'lock-closed',
   careElsewhere: 'location',
   noShow: 'person-remove',
   other: 'flag',

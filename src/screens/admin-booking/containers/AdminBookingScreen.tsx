@@ -24,7 +24,7 @@ export function AdminBookingScreen({ route }: StaticScreenProps<{ bookingId: str
   const canCancel = booking && TRANSITIONS.cancel.from.includes(getEffectiveStatus(booking, now));
   const canRefund = booking && getRefundableCents(booking) > 0;
   const footer = (canCancel || canRefund) && (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="w-full max-w-column flex-row flex-wrap gap-2 self-center">
       {canCancel && (
         <Button
           variant="dangerOutline"

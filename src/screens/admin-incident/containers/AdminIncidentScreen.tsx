@@ -37,7 +37,15 @@ export function AdminIncidentScreen({ route }: StaticScreenProps<{ incidentId: s
     <Page
       wide
       title={text.title}
-      footer={canClose && <Button label={text.close} onPress={() => setIsClosing(true)} />}
+      footer={
+        canClose && (
+          <Button
+            className="w-full max-w-column self-center"
+            label={text.close}
+            onPress={() => setIsClosing(true)}
+          />
+        )
+      }
     >
       <ResourceView resource={resource}>
         {(incident) => (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { CaregiverDirectory } from '../../../components/caregiver-admin/CaregiverDirectory';
 import { VerificationQueue } from '../../../components/caregiver-admin/VerificationQueue';
+import type { IconName } from '../../../components/ui/Icon';
 import { Page } from '../../../components/ui/Page';
 import { Pill } from '../../../components/ui/Pill';
 import { usePendingVerifications } from '../../../hooks/caregiver/usePendingVerifications';
@@ -13,6 +14,7 @@ import { adminText, formatLabelWithCount } from '../../../i18n/admin';
 import { commonText } from '../../../i18n/common';
 import { ADMIN_PAGE_SIZE, createIncidentPageSource } from '../../../services/admin';
 import { OPERATOR_LIST_LIMIT } from '../../../services/caregivers';
+import { PillScroller } from '../components/PillScroller';
 import { AuditLog } from './AuditLog';
 import { BookingDirectory } from './BookingDirectory';
 import { IncidentQueue } from './IncidentQueue';
@@ -20,12 +22,12 @@ import { IncidentQueue } from './IncidentQueue';
 const SECTIONS = ['incidents', 'verifications', 'bookings', 'caregivers', 'audit'] as const;
 type AdminSection = (typeof SECTIONS)[number];
 
-const SECTION_CONTENTS: Record<AdminSection, ComponentType> = {
-  incidents: IncidentQueue,
-  verifications: VerificationQueue,
-  bookings: BookingDirectory,
-  caregivers: CaregiverDirectory,
-  audit: AuditLog,
+const SECTION_DETAILS: Record<AdminSection, { icon: IconName; Content: ComponentType }> = {
+  incidents: { icon: 'flag', Content: IncidentQueue },
+  verifications: { icon: 'shield-checkmark', Content: VerificationQueue },
+  bookings: { icon: 'calendar', Content: BookingDirectory },
+  caregivers: { icon: 'people', Content: CaregiverDirectory },
+  audit: { icon: 'document-text', Content: AuditLog },
 };
 
 /** The two queues show how many items wait in them. */
@@ -46,28 +48,32 @@ export function AdminScreen({ route }: StaticScreenProps<{ section?: AdminSectio
   const isWide = useIsWideLayout();
   const labels = useSectionLabels();
   const currentSection = SECTIONS.find((name) => name === route.params?.section) ?? 'incidents';
-  const SectionContent = SECTION_CONTENTS[currentSection];
+  const { Content } = SECTION_DETAILS[currentSection];
 
   return (
     <Page wide title={commonText.tabs.Admin}>
       <View className={isWide ? 'flex-row gap-8' : 'gap-4'}>
-        <View
-          role="radiogroup"
-          aria-label={adminText.sectionsLabel}
-          className={isWide ? 'w-48 gap-2' : 'flex-row flex-wrap gap-2'}
-        >
-          {SECTIONS.map((section) => (
-            <Pill
-              key={section}
-              role="radio"
-              label={labels[section]}
-              isSelected={section === currentSection}
-              onPress={() => navigation.dispatch(CommonActions.setParams({ section }))}
-            />
-          ))}
-        </View>
+        <PillScroller>
+          {' '}
+          <View
+            role="radiogroup"
+            aria-label={adminText.sectionsLabel}
+            className={isWide ? 'w-48 gap-2' : 'flex-row gap-2'}
+          >
+            {SECTIONS.map((section) => (
+              <Pill
+                key={section}
+                role="radio"
+                icon={SECTION_DETAILS[section].icon}
+                label={labels[section]}
+                isSelected={section === currentSection}
+                onPress={() => navigation.dispatch(CommonActions.setParams({ section }))}
+              />
+            ))}
+          </View>
+        </PillScroller>
         <View className={isWide ? 'flex-1 gap-4' : 'gap-4'}>
-          <SectionContent />
+          <Content />
         </View>
       </View>
     </Page>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { parseBookingLookup, type BookingLookup } from '../../../../domain/bookingLookup';
+import { AdminBookingRow } from '../../../components/admin/AdminBookingRow';
 import { TextField } from '../../../components/form/TextField';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -10,7 +11,6 @@ import { useListener } from '../../../hooks/useListener';
 import { bookingDirectoryText as text } from '../../../i18n/admin';
 import { createMatchSource } from '../../../services/admin';
 import { CardGrid } from '../components/CardGrid';
-import { AdminBookingRow } from './AdminBookingRow';
 import { BookingsByStatus } from './BookingsByStatus';
 
 function LookupResults({ reference, bookingId }: BookingLookup) {
@@ -39,7 +39,6 @@ export function BookingDirectory() {
       <TextField
         label={text.searchLabel}
         hint={text.searchHint}
-        placeholder={text.searchPlaceholder}
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="search"

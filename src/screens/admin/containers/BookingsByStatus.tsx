@@ -3,13 +3,13 @@ import { useState } from 'react';
 
 import { BOOKING_STATUSES, type BookingStatus } from '../../../../domain/booking';
 import { BOOKING_COUNT_LIMIT } from '../../../../domain/contract/adminBookings';
+import { AdminBookingRow } from '../../../components/admin/AdminBookingRow';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { PillGroup } from '../../../components/ui/Pill';
 import { useActionQuery } from '../../../hooks/useActionQuery';
 import { formatLabelWithCount, bookingDirectoryText as text } from '../../../i18n/admin';
 import { createBookingPageSource } from '../../../services/admin';
 import { PillScroller } from '../components/PillScroller';
-import { AdminBookingRow } from './AdminBookingRow';
 import { PagedList } from './PagedList';
 
 export function BookingsByStatus() {

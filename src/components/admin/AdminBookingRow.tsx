@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import type { Booking } from '../../../../domain/booking';
-import { BookingRow } from '../../../components/booking/BookingRow';
-import { AppText } from '../../../components/ui/AppText';
+import type { Booking } from '../../../domain/booking';
+import { BookingRow } from '../booking/BookingRow';
+import { AppText } from '../ui/AppText';
 
 export function AdminBookingRow({ booking }: { booking: Booking }) {
   const navigation = useNavigation();
