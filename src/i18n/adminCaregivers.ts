@@ -90,7 +90,6 @@ export const adminCaregiverText = {
   title: 'Cuidador',
   phone: 'Teléfono',
   pendingTitle: 'Tiene una solicitud en revisión',
-  rejectReason: 'Motivo del último rechazo',
   openBookings: 'Reservas abiertas',
   noOpenBookings: 'No tiene reservas abiertas.',
   suspendedBookings: 'La suspensión no cancela estas reservas. Abre cada una para resolverla.',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { CaregiverProfile } from '../../../../domain/caregiver';
 import { formatPhone } from '../../../../domain/phone';
 import type { User } from '../../../../domain/user';
+import { WhatsAppButton } from '../../../components/admin/WhatsAppButton';
 import { describeCaregiverStatus } from '../../../components/caregiver-admin/CaregiverRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
@@ -26,6 +27,7 @@ export function ContactCard({ user, profile }: { user: User; profile: CaregiverP
       </View>
       <FactRow icon="call-outline" label={text.phone} value={formatPhone(user.phone)} />
       <AddressRow user={user} />
+      <WhatsAppButton user={user} />
     </Card>
   );
 }

@@ -1,11 +1,10 @@
-import { View } from 'react-native';
-
 import type { User } from '../../../../domain/user';
 import {
   getDraftHome,
   isIdentityApproved,
   type VerificationState,
 } from '../../../../domain/verification';
+import { TwoColumns } from '../../../components/admin/TwoColumns';
 import { HomeFactsCard } from '../../../components/caregiver/HomeFactsCard';
 import { PledgeCard } from '../../../components/caregiver/PledgeCard';
 import { CityMap } from '../../../components/map/CityMap';
@@ -14,7 +13,6 @@ import { Card } from '../../../components/ui/Card';
 import { Chip } from '../../../components/ui/Chip';
 import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { adminVerificationText as text } from '../../../i18n/adminCaregivers';
 import { homeText } from '../../../i18n/caregiverProfile';
 import { AddressRow } from './AddressRow';
@@ -80,25 +78,21 @@ function HomeReview({ user, ...state }: SubmissionProps) {
 
 /** Everything that one decision covers. */
 export function SubmissionView(submission: SubmissionProps) {
-  const isWide = useIsWideLayout();
   const changes = describeChanges(submission);
-  const columnClass = isWide ? 'flex-1' : '';
 
   return (
     <>
       {changes.length > 0 && (
         <Notice tone="warning" title={text.changes.title} text={changes.join('\n')} />
       )}
-      <View className={`gap-6 ${isWide ? 'flex-row' : ''}`}>
-        <View className={columnClass}>
-          <IdentitySection {...submission} />
-        </View>
-        <View className={columnClass}>
+      <TwoColumns
+        first={<IdentitySection {...submission} />}
+        second={
           <Section title={text.home}>
             <HomeReview {...submission} />
           </Section>
-        </View>
-      </View>
+        }
+      />
     </>
   );
 }

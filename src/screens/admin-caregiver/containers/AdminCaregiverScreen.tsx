@@ -1,8 +1,8 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
+import { SubjectAuditLog } from '../../../components/admin/SubjectAuditLog';
 import { VerifiedChecks } from '../../../components/caregiver/VerifiedChecks';
 import { LinkRow } from '../../../components/ui/LinkRow';
-import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
 import { ResourceView } from '../../../components/ui/ResourceView';
 import { adminCaregiverText as text } from '../../../i18n/adminCaregivers';
@@ -33,11 +33,9 @@ export function AdminCaregiverScreen({ route }: StaticScreenProps<{ caregiverId:
                 onPress={() => navigation.navigate('AdminVerification', { caregiverId })}
               />
             )}
-            {verification.rejectReason !== null && (
-              <Notice tone="warning" title={text.rejectReason} text={verification.rejectReason} />
-            )}
             <OpenBookings profile={profile} />
             {profile.verifiedAt !== null && <VerifiedChecks profile={profile} />}
+            <SubjectAuditLog subjectId={caregiverId} />
           </>
         )}
       </ResourceView>

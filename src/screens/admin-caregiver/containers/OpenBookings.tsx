@@ -27,7 +27,7 @@ export function OpenBookings({ profile }: { profile: CaregiverProfile }) {
                 <BookingRow
                   key={booking.id}
                   booking={booking}
-                  onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+                  onPress={() => navigation.navigate('AdminBooking', { bookingId: booking.id })}
                 />
               ))}
             </>

@@ -16,15 +16,19 @@ import { useStepSave } from './useStepSave';
 
 const { title } = setupStepText.identity;
 
-/** Tracks the uploads of one photo. The latest is current, and the earlier ones are replaced. */
+/** Tracks the retakes of one photo. `url` is the latest version. */
 function usePhotoVersions(savedUrl: string | null) {
-  const [urls, setUrls] = useState(savedUrl ? [savedUrl] : []);
-  const url = urls.at(-1) ?? null;
+  const [initialUrl] = useState(savedUrl);
+  const [uploadedUrls, setUploadedUrls] = useState<string[]>([]);
   return {
-    url,
-    isChanged: url !== savedUrl,
-    replacedUrls: urls.slice(0, -1),
-    addUrls: (newUrls: string[]) => setUrls((previous) => [...previous, ...newUrls]),
+    url: uploadedUrls.at(-1) ?? savedUrl,
+    isChanged: uploadedUrls.length > 0,
+    addUrls: (urls: string[]) => setUploadedUrls((previous) => [...previous, ...urls]),
+    discardOtherVersions(keptUrl: string) {
+      for (const url of [initialUrl, ...uploadedUrls]) {
+        if (url !== null && url !== keptUrl) discardMedia(url);
+      }
+    },
   };
 }
 
@@ -35,7 +39,10 @@ function IdentityForm({ verification }: { verification: Verification }) {
   const { saveStep, isSaving } = useStepSave(
     'caregivers.saveIdentity',
     idPhoto.isChanged || selfie.isChanged,
-    () => [...idPhoto.replacedUrls, ...selfie.replacedUrls].forEach(discardMedia),
+    ({ idPhotoUrl, selfieUrl }) => {
+      idPhoto.discardOtherVersions(idPhotoUrl);
+      selfie.discardOtherVersions(selfieUrl);
+    },
   );
 
   const photos =

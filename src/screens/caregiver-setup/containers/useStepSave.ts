@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import type { ActionName } from '../../../../domain/contract';
+import type { ActionInput, ActionName } from '../../../../domain/contract';
 import { useActionMutation } from '../../../hooks/useActionMutation';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { useIsUploadingPhoto } from '../../../hooks/usePhotoUpload';
@@ -11,15 +11,15 @@ import { setupText } from '../../../i18n/caregiverSetup';
 export function useStepSave<Name extends ActionName>(
   action: Name,
   hasUnsavedChanges: boolean,
-  onSaved?: () => void,
+  onSaved?: (input: ActionInput<Name>) => void,
 ) {
   const navigation = useNavigation();
   const { showToast } = useToast();
   const isUploading = useIsUploadingPhoto();
   const { allowLeaving } = useDiscardConfirmation(hasUnsavedChanges || isUploading);
   const { mutate, isPending } = useActionMutation(action, {
-    onSuccess() {
-      onSaved?.();
+    onSuccess(_output, input) {
+      onSaved?.(input);
       showToast({ text: setupText.saved });
       allowLeaving();
       if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('CaregiverSetup'));
