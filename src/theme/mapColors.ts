@@ -1,12 +1,12 @@
 import type { ColorScheme } from './theme';
 
 const light = {
-  land: '#EFF0E9',
-  campus: '#E6E4DA',
+  land: '#EBEDE5',
+  campus: '#E2E0D5',
   park: '#C5E5C4',
   water: '#B4D9EA',
-  street: { fill: '#FFFFFF', casing: '#E4E6DD' },
-  avenue: { fill: '#FFFFFF', casing: '#D3D7CC' },
+  street: { fill: '#FFFFFF', casing: '#DEE1D7' },
+  avenue: { fill: '#FFFFFF', casing: '#CDD2C5' },
   highway: { fill: '#FDEBBE', casing: '#E6CC92' },
   halo: 'rgba(250, 251, 247, 0.9)',
   labels: {

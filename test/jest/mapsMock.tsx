@@ -12,7 +12,7 @@ export default function MapView({ ref, ...props }) {
 }
 
 export function Marker(props) {
-  return <View testID="map-marker" accessible {...props} />;
+  return <View testID="map-marker" {...props} />;
 }
 
 export function Polyline(props) {

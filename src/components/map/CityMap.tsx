@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 
 import { useToast } from '../../hooks/useToast';
 import { mapText } from '../../i18n/map';
 import { isNativeMapAvailable, openInMapsApp } from '../../services/nativeMaps';
+import { ColorSchemeContext } from '../../theme/theme';
 import { Button } from '../ui/Button';
 import { MapFallback } from './MapFallback';
 import { NativeMap } from './NativeMap';
@@ -10,13 +12,15 @@ import type { CityMapProps } from './types';
 
 export function CityMap({ className = '', children, ...mapProps }: CityMapProps) {
   const { showError } = useToast();
+  const colorScheme = useContext(ColorSchemeContext);
   const { camera } = mapProps;
 
   return (
     <View className={`overflow-hidden bg-muted ${className}`}>
       {isNativeMapAvailable() ? (
         <>
-          <NativeMap {...mapProps} />
+          {/* Google Maps reads the color scheme only when it is created. */}
+          <NativeMap key={colorScheme} {...mapProps} />
           {children}
         </>
       ) : (

@@ -55,8 +55,7 @@ function MarkerSymbol({ marker }: { marker: MarkerAppearance }) {
 /** A marker's symbol, centered in a touch target. */
 export function MarkerView({ marker }: { marker: MarkerAppearance }) {
   return (
-    // Android sizes the marker's bitmap by this view, so it must not be flattened away.
-    <View collapsable={false} className="min-h-11 min-w-11 items-center justify-center">
+    <View className="min-h-11 min-w-11 items-center justify-center">
       <MarkerSymbol marker={marker} />
     </View>
   );

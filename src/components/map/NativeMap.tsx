@@ -49,8 +49,6 @@ export function NativeMap({
   return (
     <View className="flex-1" pointerEvents={isInteractive ? 'auto' : 'none'}>
       <MapView
-        // Google Maps reads `userInterfaceStyle` only when it is created.
-        key={colorScheme}
         ref={mapRef}
         style={StyleSheet.absoluteFill}
         accessibilityLabel={label}
@@ -98,11 +96,18 @@ export function NativeMap({
             anchor={{ x: 0.5, y: 0.5 }}
             zIndex={getMarkerZIndex(marker)}
             tracksViewChanges={false}
-            accessibilityLabel={marker.label}
-            accessibilityRole={marker.onPress ? 'button' : 'image'}
+
             onPress={() => marker.onPress?.()}
           >
-            <MarkerView marker={marker} />
+            {/* Android sizes the marker's bitmap by this view, so it must not be flattened away. */}
+            <View
+              accessible
+              collapsable={false}
+              role={marker.onPress ? 'button' : 'img'}
+              aria-label={marker.label}
+            >
+              <MarkerView marker={marker} />
+            </View>
           </Marker>
         ))}
       </MapView>

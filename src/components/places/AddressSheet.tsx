@@ -43,7 +43,7 @@ export function AddressSheet({
 
   if (!pin) {
     return (
-      <Sheet title={title} onClose={onClose}>
+      <Sheet isFullHeight title={title} onClose={onClose}>
         <PlaceSearch
           label={addressText.inputLabel}
           placeholder={addressText.placeholder}
@@ -71,7 +71,7 @@ export function AddressSheet({
   );
 
   return (
-    <Sheet title={addressText.confirmTitle} onClose={onClose} footer={confirmButton}>
+    <Sheet isFullHeight title={addressText.confirmTitle} onClose={onClose} footer={confirmButton}>
       <TextField
         label={addressText.inputLabel}
         value={text}
@@ -80,10 +80,10 @@ export function AddressSheet({
         hint={/\d/.test(text) ? undefined : addressText.numberHint}
         autoCorrect={false}
       />
-      <PinPicker pin={pin} onMove={(point) => setPin({ ...pin, ...point })} />
+      <PinPicker pin={pin} onMove={(point) => setPin({ ...pin, ...point, borough: null })} />
       <BoroughChoice
         location={location}
-        value={borough ?? pin.borough}
+        value={borough}
         onChange={(selectedBorough) => setPin({ ...pin, borough: selectedBorough })}
       />
       <Button

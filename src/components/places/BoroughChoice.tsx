@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { getBoroughName, type BoroughId } from '../../../domain/boroughs';
 import type { PointLocation } from '../../../domain/place';
 import type { Resource } from '../../hooks/resource';
@@ -7,11 +9,12 @@ import { Field } from '../form/Field';
 import { Button } from '../ui/Button';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { PillGroup } from '../ui/Pill';
+import { Spinner } from '../ui/Spinner';
 
 interface BoroughChoiceProps {
   /** Where the pin is. Its data is null outside the service area. */
   location: Resource<PointLocation | null>;
-  value: BoroughId;
+  value: BoroughId | undefined;
   onChange: (borough: BoroughId) => void;
 }
 
@@ -36,13 +39,19 @@ export function BoroughChoice({ location, value, onChange }: BoroughChoiceProps)
   }
 
   const label = placeText.address.borough;
-  const options = (location.data?.allowedBoroughs ?? [value]).map((borough) => ({
+  const options = location.data?.allowedBoroughs.map((borough) => ({
     value: borough,
     label: getBoroughName(borough),
   }));
   return (
     <Field label={label}>
-      <PillGroup label={label} options={options} value={value} onChange={onChange} />
+      {options ? (
+        <PillGroup label={label} options={options} value={value} onChange={onChange} />
+      ) : (
+        <View className="h-11 w-11 justify-center">
+          <Spinner />
+        </View>
+      )}
     </Field>
   );
 }

@@ -29,16 +29,21 @@ interface PinPickerProps {
 /** A pin fixed at the center of a map. The user pans the map under it, or taps a point. */
 export function PinPicker({ pin, onMove }: PinPickerProps) {
   const [radiusM, setRadiusM] = useState(INITIAL_RADII_M[pin.precision ?? 'houseNumber']);
+  const [hasUserMoved, setHasUserMoved] = useState(false);
   const { mapLabel, pinPrecision, movePin } = placeText.address;
 
   return (
     <View className="gap-2">
       <CityMap
         label={mapLabel}
-        className="h-64 rounded-2xl border border-border"
-        camera={{ center: pin, radiusM }}
-        onPress={onMove}
+        className="h-72 rounded-2xl border border-border"
+        camera={hasUserMoved ? null : { center: pin, radiusM }}
+        onPress={(point) => {
+          setHasUserMoved(false);
+          onMove(point);
+        }}
         onUserMove={(camera) => {
+          setHasUserMoved(true);
           setRadiusM(camera.radiusM);
           onMove(camera.center);
         }}

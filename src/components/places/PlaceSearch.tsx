@@ -52,8 +52,7 @@ export function PlaceSearch({
   }
 
   return (
-    // The minimum height keeps the field still while suggestions come and go.
-    <View className="min-h-[440px] gap-3">
+    <View className="gap-3">
       <TextField
         ref={inputRef}
         label={label}

@@ -33,7 +33,7 @@ export function SearchLocationSheet({ onSelect, onClose }: SearchLocationSheetPr
   }
 
   return (
-    <Sheet title={text.title} onClose={onClose}>
+    <Sheet isFullHeight title={text.title} onClose={onClose}>
       <PlaceSearch
         label={text.inputLabel}
         placeholder={text.placeholder}

@@ -12,14 +12,13 @@ export function validateAddressText(text: string): string | undefined {
 }
 
 /**
- * Returns `placeLabel` if it contains all that was typed, as when `narv` gave `Narvarte`.
- * Otherwise returns `typedText`, which may hold a street, number or apartment that the label lacks.
+ * Returns `placeLabel` if the user typed its beginning, as when `narv` gave `Narvarte`. Otherwise
+ * returns `typedText`, which may hold a street, number or apartment that the label lacks.
  */
 export function completeAddressText(typedText: string, placeLabel: string): string {
   const labelWords = splitWords(placeLabel);
-  const isInLabel = (word: string) =>
-    labelWords.some((labelWord) =>
-      /\d/.test(word) || word.length === 1 ? labelWord === word : labelWord.startsWith(word),
-    );
-  return splitWords(typedText).every(isInLabel) ? placeLabel : normalizeLine(typedText);
+  const beginsLabel = splitWords(typedText).every((word, index) =>
+    /^[a-z]{3,}$/.test(word) ? labelWords[index]?.startsWith(word) : labelWords[index] === word,
+  );
+  return beginsLabel ? placeLabel : normalizeLine(typedText);
 }

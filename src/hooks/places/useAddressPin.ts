@@ -6,8 +6,8 @@ import type { PlacePrecision } from '../../../domain/place';
 import { useActionQuery } from '../useActionQuery';
 
 export interface AddressPin extends Coordinates {
-  /** The borough to keep for as long as the pin is in it or beside it. */
-  borough: BoroughId;
+  /** Null once the pin has moved, until the user chooses among the boroughs at its new point. */
+  borough: BoroughId | null;
   /** How the geocoder found the point. Absent for a saved address and for the current position. */
   precision?: PlacePrecision;
 }

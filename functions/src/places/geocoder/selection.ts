@@ -7,7 +7,9 @@ import { extendToPhrase } from './query';
 const MAX_PLACE_COUNT = 6;
 const MIN_SCORE_RATIO = 0.55;
 const MAX_SCORE_DEFICIT = 0.5;
-const MIN_EXPLAINED_RATIO = 0.45;
+const MIN_EXPLAINED_RATIO = 0.7;
+// Maps often shorten a street's name, as `Mariano Matamoros` to `Matamoros`.
+const MIN_STREET_EXPLAINED_RATIO = 0.45;
 const MIN_STANDALONE_QUALITY = 0.65;
 const COORDINATE_DECIMALS = 5;
 
@@ -34,7 +36,8 @@ export function isPlausible(candidate: Candidate, tokens: readonly WeightedToken
   const explainedTokens = findExplainedTokens(candidate, tokens).filter((token) =>
     phraseTokens.includes(token),
   );
-  return sumWeights(explainedTokens) >= sumWeights(phraseTokens) * MIN_EXPLAINED_RATIO;
+  const minRatio = match.kind === 'street' ? MIN_STREET_EXPLAINED_RATIO : MIN_EXPLAINED_RATIO;
+  return sumWeights(explainedTokens) >= sumWeights(phraseTokens) * minRatio;
 }
 
 function toPlace({ feature, point, precision, label }: Candidate, locatePoint: Locator): Place {
