@@ -20,6 +20,7 @@ const NOTES: { kind: NoteKind; fraction: number }[] = [
   { kind: 'water', fraction: 0.8 },
 ];
 const PHOTO_FRACTIONS = [0.3, 0.6, 0.9];
+const SAME_COAT_VARIANTS = [0, 6, 12];
 
 interface ServicePhotoOptions {
   bookingId: string;
@@ -49,7 +50,7 @@ export async function recordWalk(
   server: LocalServer,
   caregiver: UserClient,
   bookingId: string,
-  photoVariants = [0, 1, 2],
+  photoVariants = SAME_COAT_VARIANTS,
 ): Promise<void> {
   const now = server.context.clock.now();
   const serviceTime = findServiceTime(await readBooking(server, bookingId), now);

@@ -73,6 +73,10 @@ describe('buildRoute', () => {
     expect(route.distanceM).toBeCloseTo(80, 0);
   });
 
+  it('draws no gap when recording resumes at the same position', () => {
+    expect(buildRoute([buildPoint(0, 0), buildPoint(7200, 5)], 'boarding').gaps).toEqual([]);
+  });
+
   it('shows an inexact point as the last position but keeps it out of the trail', () => {
     const exactPoints = buildPoints([0, 40]);
     const inexactPoint = buildPoint(60, 600, 900);

@@ -12,13 +12,14 @@ const MIN_TRUSTED_RUN_LENGTH = 3;
 const MAX_CONNECTED_INTERVAL_MS = 2 * MINUTE_MS;
 
 type Run = [LocationPoint, ...LocationPoint[]];
+type Gap = [from: LocationPoint, to: LocationPoint];
 type PairPredicate = (from: LocationPoint, to: LocationPoint) => boolean;
 
 export interface Route {
-  /** The stretches that were recorded without interruption, oldest first. */
+  /** The parts that were recorded without interruption, oldest first. */
   segments: Run[];
-  /** The two ends of each unrecorded stretch between segments. */
-  gaps: [LocationPoint, LocationPoint][];
+  /** The unrecorded moves between segments. */
+  gaps: Gap[];
   /** The length of the segments. Gaps do not count. */
   distanceM: number;
   /** The newest plausible position. It may be too inexact to be part of a segment. */
@@ -73,13 +74,15 @@ function removeJumps(points: readonly LocationPoint[], isReachable: PairPredicat
   return keptRuns.flat();
 }
 
+function hasMoved(from: LocationPoint, to: LocationPoint): boolean {
+  return calculateDistanceM(from, to) > Math.max(from.accuracyM, to.accuracyM);
+}
+
 /** Drops moves smaller than the accuracy, so that standing still adds no distance. */
 function removeJitter([firstPoint, ...otherPoints]: Run): Run {
   const keptPoints: Run = [firstPoint];
   for (const point of otherPoints) {
-    const previous = getLastPoint(keptPoints);
-    const accuracyM = Math.max(previous.accuracyM, point.accuracyM);
-    if (calculateDistanceM(previous, point) > accuracyM) keptPoints.push(point);
+    if (hasMoved(getLastPoint(keptPoints), point)) keptPoints.push(point);
   }
   return keptPoints;
 }
@@ -101,7 +104,9 @@ export function buildRoute(points: readonly LocationPoint[], service: Service): 
   const routeEnd = routePoints.at(-1);
   return {
     segments,
-    gaps: listAdjacentPairs(segments).map(([before, after]) => [getLastPoint(before), after[0]]),
+    gaps: listAdjacentPairs(segments)
+      .map(([before, after]): Gap => [getLastPoint(before), after[0]])
+      .filter(([from, to]) => hasMoved(from, to)),
     distanceM: segments
       .flatMap(listAdjacentPairs)
       .reduce((sumM, [from, to]) => sumM + calculateDistanceM(from, to), 0),

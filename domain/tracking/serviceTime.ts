@@ -1,4 +1,5 @@
 import { findEventTime, type Booking } from '../booking';
+import { isStay, type Schedule } from '../schedule';
 import { HOUR_MS, SECOND_MS, type Instant } from '../time';
 import { getAutoCompleteTime } from '../transitions';
 
@@ -25,6 +26,12 @@ export function findServiceTime(
   const autoCompleteAt = getAutoCompleteTime(booking);
   const automaticEnd = now >= autoCompleteAt ? autoCompleteAt : null;
   return { startedAt, endedAt: findEventTime(booking, 'completed') ?? automaticEnd };
+}
+
+/** A stay ends at its pick-up time. A walk lasts its booked length, however early or late it began. */
+export function getPlannedEndTime(schedule: Schedule, startedAt: Instant): Instant {
+  if (isStay(schedule.service)) return schedule.endAt;
+  return Math.min(startedAt + schedule.endAt - schedule.startAt, getAutoCompleteTime(schedule));
 }
 
 export function getElapsedMs({ startedAt, endedAt }: ServiceTime, now: Instant): number {

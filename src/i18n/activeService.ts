@@ -44,6 +44,7 @@ export const activeServiceText = {
   startOffline: 'Necesitas conexión para iniciar.',
   startHint: (name: string) =>
     `Inicia cuando ya tengas al perro contigo. Desde ese momento, ${name} verá tu ubicación.`,
+  bookingHint: 'Horario, dirección y ganancia',
   careCardTitle: 'Ficha de cuidado',
   end: 'Terminar servicio',
   endConfirmation: {
@@ -64,7 +65,8 @@ export const activeServiceText = {
     overtime: 'Tiempo extra',
     inProgress: 'En curso',
     notStarted: 'Por iniciar',
-    endsAt: (moment: string) => `Hora de término: ${moment}`,
+    startsAt: (moment: string) => `Inicio: ${moment}`,
+    endsAt: (moment: string) => `Termina: ${moment}`,
     autoCompletesAt: (moment: string) => `Si no lo terminas, se cerrará solo: ${moment}`,
   },
   updates: {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { findEventTime, type Booking } from '../../../../domain/booking';
 import { SECOND_MS, type Instant } from '../../../../domain/time';
+import { getPlannedEndTime } from '../../../../domain/tracking/serviceTime';
 import { getAutoCompleteTime } from '../../../../domain/transitions';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
@@ -9,38 +10,43 @@ import { Chip } from '../../../components/ui/Chip';
 import { DogThumbnail } from '../../../components/ui/Thumbnail';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { activeServiceText, formatCountdown } from '../../../i18n/activeService';
-import { formatSchedule } from '../../../i18n/schedule';
 import { formatMoment } from '../../../i18n/tracking';
 
 const text = activeServiceText.countdown;
 
+/** `progress` is the elapsed fraction of the service, or null before it starts. */
 function describeCountdown(booking: Booking, now: Instant) {
-  if (booking.status === 'paid') {
+  const startedAt = findEventTime(booking, 'active');
+  if (startedAt === null) {
     return {
       label: now < booking.startAt ? text.beforeStart : text.lateStart,
       durationMs: Math.abs(booking.startAt - now),
-      caption: formatSchedule(booking),
+      caption: text.startsAt(formatMoment(booking.startAt, now)),
+      progress: null,
     };
   }
-  if (now < booking.endAt) {
+
+  const plannedEndAt = getPlannedEndTime(booking, startedAt);
+  if (now < plannedEndAt) {
     return {
       label: text.remaining,
-      durationMs: booking.endAt - now,
-      caption: text.endsAt(formatMoment(booking.endAt, now)),
+      durationMs: plannedEndAt - now,
+      caption: text.endsAt(formatMoment(plannedEndAt, now)),
+      progress: Math.max(0, now - startedAt) / (plannedEndAt - startedAt),
     };
   }
   return {
     label: text.overtime,
-    durationMs: now - booking.endAt,
+    durationMs: now - plannedEndAt,
     caption: text.autoCompletesAt(formatMoment(getAutoCompleteTime(booking), now)),
+    progress: 1,
   };
 }
 
 function ProgressBar({ fraction }: { fraction: number }) {
-  const percent = Math.min(Math.max(fraction, 0), 1) * 100;
   return (
     <View aria-hidden className="h-2 overflow-hidden rounded-full bg-muted">
-      <View className="h-2 min-w-2 rounded-full bg-brand" style={{ width: `${percent}%` }} />
+      <View className="h-2 min-w-2 rounded-full bg-brand" style={{ width: `${fraction * 100}%` }} />
     </View>
   );
 }
@@ -48,8 +54,7 @@ function ProgressBar({ fraction }: { fraction: number }) {
 /** Has its own clock, so that only this card renders every second. */
 export function ServiceCountdown({ booking }: { booking: Booking }) {
   const now = useServerTime(SECOND_MS);
-  const startedAt = findEventTime(booking, 'active');
-  const { label, durationMs, caption } = describeCountdown(booking, now);
+  const { label, durationMs, caption, progress } = describeCountdown(booking, now);
 
   return (
     <Card className="gap-3">
@@ -64,11 +69,9 @@ export function ServiceCountdown({ booking }: { booking: Booking }) {
           </AppText>
         </View>
       </View>
-      {startedAt !== null && (
-        <ProgressBar fraction={(now - startedAt) / (booking.endAt - startedAt)} />
-      )}
+      {progress !== null && <ProgressBar fraction={progress} />}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        {startedAt === null ? (
+        {progress === null ? (
           <Chip icon="time" label={text.notStarted} />
         ) : (
           <Chip tone="live" icon="radio" label={text.inProgress} />

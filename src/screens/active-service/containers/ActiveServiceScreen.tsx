@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
 import type { Booking } from '../../../../domain/booking';
 import { getEffectiveStatus } from '../../../../domain/transitions';
@@ -10,6 +10,7 @@ import { ServiceFeed } from '../../../components/tracking/ServiceFeed';
 import { ServicePage } from '../../../components/tracking/ServicePage';
 import { UnsentUpdates } from '../../../components/tracking/UnsentUpdates';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { LinkRow } from '../../../components/ui/LinkRow';
 import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
 import { useBooking } from '../../../hooks/booking/useBooking';
@@ -26,6 +27,7 @@ import { StartButton } from './StartButton';
 
 export function ActiveServiceScreen({ route }: StaticScreenProps<{ bookingId: string }>) {
   const { bookingId } = route.params;
+  const navigation = useNavigation();
   const resource = useBooking(bookingId);
   const userId = useUserId();
   const now = useServerTime();
@@ -75,6 +77,12 @@ export function ActiveServiceScreen({ route }: StaticScreenProps<{ bookingId: st
           <CareCardView bookingId={bookingId} />
         </Section>
         {status === 'active' && <ServiceFeed booking={booking} />}
+        <LinkRow
+          icon="calendar"
+          title={trackingText.openBooking}
+          subtitle={text.bookingHint}
+          onPress={() => navigation.navigate('Booking', { bookingId }, { pop: true })}
+        />
         <SupportButton booking={booking} />
       </>
     );
@@ -82,6 +90,7 @@ export function ActiveServiceScreen({ route }: StaticScreenProps<{ bookingId: st
 
   return (
     <ServicePage
+      key={bookingId}
       title={trackingText.titles.activeService}
       resource={resource}
       footer={resource.data && renderFooter(resource.data)}

@@ -52,7 +52,7 @@ export function SharingStatus({ booking }: { booking: Booking }) {
           </AppText>
           {details.length > 0 && (
             <AppText variant="small" color="secondary">
-              {details.join(' · ')}
+              {details.join('\n')}
             </AppText>
           )}
         </View>

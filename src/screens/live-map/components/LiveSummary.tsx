@@ -5,6 +5,11 @@ import type { Booking } from '../../../../domain/booking';
 import { isStay } from '../../../../domain/schedule';
 import type { Instant } from '../../../../domain/time';
 import type { Route } from '../../../../domain/tracking/route';
+import {
+  getElapsedMs,
+  getPlannedEndTime,
+  type ServiceTime,
+} from '../../../../domain/tracking/serviceTime';
 import { FigureRow } from '../../../components/tracking/FigureRow';
 import { AppText } from '../../../components/ui/AppText';
 import { UserThumbnail } from '../../../components/ui/Thumbnail';
@@ -17,17 +22,18 @@ const { live: text, figures: labels } = trackingText;
 interface LiveSummaryProps extends PropsWithChildren {
   booking: Booking;
   route: Route;
-  elapsedMs: number;
+  serviceTime: ServiceTime;
   now: Instant;
 }
 
 /** The age of the last point and the service's figures. `children` go between the two. */
-export function LiveSummary({ booking, route, elapsedMs, now, children }: LiveSummaryProps) {
+export function LiveSummary({ booking, route, serviceTime, now, children }: LiveSummaryProps) {
   const { lastPoint, distanceM } = route;
+  const plannedEndAt = getPlannedEndTime(booking, serviceTime.startedAt);
   const distance = { label: labels.distance, value: formatWalkDistance(distanceM) };
   const times = [
-    { label: labels.elapsed, value: formatDuration(elapsedMs) },
-    { label: labels.endsAt, value: formatMoment(booking.endAt, now) },
+    { label: labels.elapsed, value: formatDuration(getElapsedMs(serviceTime, now)) },
+    { label: labels.endsAt, value: formatMoment(plannedEndAt, now) },
   ];
 
   return (

@@ -4,7 +4,7 @@ import type { Booking } from '../../../../domain/booking';
 import { findParty } from '../../../../domain/party';
 import { isStay } from '../../../../domain/schedule';
 import type { Instant } from '../../../../domain/time';
-import { getElapsedMs, type ServiceTime } from '../../../../domain/tracking/serviceTime';
+import type { ServiceTime } from '../../../../domain/tracking/serviceTime';
 import { getFreshness } from '../../../../domain/tracking/trail';
 import { ServiceFeed } from '../../../components/tracking/ServiceFeed';
 import { LinkRow } from '../../../components/ui/LinkRow';
@@ -37,12 +37,7 @@ export function LiveTrail({ booking, serviceTime, now }: LiveTrailProps) {
 
     return (
       <MapWithPanel map={<FollowingMap route={route} status={status} areaPin={booking.area.pin} />}>
-        <LiveSummary
-          booking={booking}
-          route={route}
-          elapsedMs={getElapsedMs(serviceTime, now)}
-          now={now}
-        >
+        <LiveSummary booking={booking} route={route} serviceTime={serviceTime} now={now}>
           {party !== 'caregiver' && freshness === 'stale' && (
             <StaleWarning
               booking={booking}
