@@ -2,24 +2,16 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { getAgeInMonths } from './dog';
-import { buildDogFormSchema, parseBirthDate, parseWeightKg, pickChangedFields } from './dogForm';
+import {
+  buildDogFormSchema,
+  EMPTY_DOG_FORM,
+  parseBirthDate,
+  parseWeightKg,
+  pickChangedFields,
+} from './dogForm';
 
 const schema = buildDogFormSchema('2027-01-08');
-const MINIMAL_INPUT = {
-  name: 'Canela',
-  size: 'small',
-  breed: '',
-  birthDate: '',
-  weightKg: '',
-  photoUrl: null,
-  medication: '',
-  diet: '',
-  routine: '',
-  vaccines: '',
-  temperament: '',
-  vet: '',
-  emergencyContact: '',
-};
+const MINIMAL_INPUT = { ...EMPTY_DOG_FORM, name: 'Canela', size: 'small' };
 
 describe('parseWeightKg', () => {
   it.each(['4,5', '4.5', '4.5 kg', ' 4,5KG ', '4.50 kilos', '4.500', '4.5 kgs.'])(

@@ -95,6 +95,22 @@ type DogFormSchema = ReturnType<typeof buildDogFormSchema>;
 export type DogFormInput = z.input<DogFormSchema>;
 export type DogFormOutput = z.output<DogFormSchema>;
 
+// The size has no default, because it sets the price.
+export const EMPTY_DOG_FORM: Omit<DogFormInput, 'size'> = {
+  name: '',
+  breed: '',
+  birthDate: '',
+  weightKg: '',
+  photoUrl: null,
+  medication: '',
+  diet: '',
+  routine: '',
+  vaccines: '',
+  temperament: '',
+  vet: '',
+  emergencyContact: '',
+};
+
 /** Saving only these keeps what another device has changed in the other fields meanwhile. */
 export function pickChangedFields(dog: Dog, values: DogFormOutput): Partial<DogFormOutput> {
   const changedEntries = Object.entries(values).filter(

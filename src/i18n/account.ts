@@ -67,6 +67,7 @@ export const accountText = {
     title: '¿Cerrar sesión?',
     message: 'Borraremos tus datos de este dispositivo. Para volver a entrar pedirás un código.',
     confirmLabel: 'Sí, cerrar sesión',
+    sharingWarning: 'Tienes un servicio en curso: dejarás de compartir tu ubicación.',
     unsentTitle: 'Tienes envíos pendientes',
     unsentMessage(itemCount: number, pointCount: number) {
       const items = formatCount(itemCount, 'mensaje, foto o aviso', 'mensajes, fotos o avisos');

@@ -19,6 +19,7 @@ export const signInText = {
   addressRequired: (label: string) => `Escribe tu ${label.toLowerCase()} para recibir el código.`,
   sendCode: 'Enviar código',
   enterExistingCode: 'Ya tengo un código',
+  connectionRequired: 'No hay conexión con Apapacho. La necesitas para entrar.',
   signInUnavailable: 'Por ahora no podemos enviar códigos.',
   unavailable: {
     title: 'Algunas funciones no están disponibles',

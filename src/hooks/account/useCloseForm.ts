@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useDiscardConfirmation } from '../useDiscardConfirmation';
+import { useIsUploadingPhoto } from '../usePhotoUpload';
 import { useToast } from '../useToast';
 
 /** Guards a form's unsaved changes, and returns the function that closes it after a save. */
 export function useCloseForm(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const { allowLeaving } = useDiscardConfirmation(hasUnsavedChanges);
+  const isUploadingPhoto = useIsUploadingPhoto();
+  const { allowLeaving } = useDiscardConfirmation(hasUnsavedChanges || isUploadingPhoto);
 
   return function closeForm(successMessage: string): void {
     showToast({ text: successMessage });

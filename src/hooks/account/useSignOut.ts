@@ -31,7 +31,10 @@ export function useSignOut() {
   async function confirmAndSignOut(): Promise<void> {
     const unsentPointCount = (await countUnsentPoints().catch(reportUnexpectedError)) ?? 0;
     const unsentItemCount = selectOutboxItems(store.getState()).length;
+    const isSharingLocation = store.getState().tracking.sharing.targets.length > 0;
+
     const confirmation = buildConfirmation(unsentItemCount, unsentPointCount);
+    if (isSharingLocation) confirmation.message += ` ${accountText.signOut.sharingWarning}`;
     if (await requestConfirmation(confirmation)) mutation.mutate();
   }
 

@@ -15,17 +15,24 @@ async function unregisterNotifier(): Promise<void> {
   if (notifier) await raceTimeout(notifier.unregister(), UNREGISTER_TIMEOUT_MS);
 }
 
-/**
- * Works offline, and no failed cleanup keeps the user signed in. The slices and the query cache
- * are reset by `useSessionSync`, when Firebase reports the sign-out.
- */
-export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { flushStorage }) => {
-    const cleanups = [stopAndClearTracking(), dispatch(discardOutbox()), unregisterNotifier()];
-    await Promise.all(cleanups.map((cleanup) => cleanup.catch(reportUnexpectedError)));
+/** Never rejects, so that no failed cleanup keeps the user signed in. */
+async function settleCleanups(cleanups: Promise<unknown>[]): Promise<void> {
+  await Promise.all(cleanups.map((cleanup) => cleanup.catch(reportUnexpectedError)));
+}
 
-    await signOutOfFirebase();
-    await clearImageCaches().catch(reportUnexpectedError);
+/** Removes what a session leaves outside the store. `useSessionSync` resets the store itself. */
+export function clearDeviceData(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { flushStorage }) => {
+    await settleCleanups([stopAndClearTracking(), dispatch(discardOutbox()), clearImageCaches()]);
     await flushStorage();
+  };
+}
+
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await settleCleanups([stopAndClearTracking(), dispatch(discardOutbox()), unregisterNotifier()]);
+    await signOutOfFirebase();
+    // Open screens can store data until the session has ended.
+    await dispatch(clearDeviceData());
   };
 }

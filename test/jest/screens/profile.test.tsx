@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ADDRESSES } from '../../../dev/factories/addresses';
 import { AppError } from '../../../domain/errors';
 import { buildNewCaregiver } from '../../../domain/newCaregiver';
+import { useSessionCleanup } from '../../../src/hooks/account/useSessionCleanup';
 import { CreditsScreen } from '../../../src/screens/credits/containers/CreditsScreen';
 import { DeleteAccountScreen } from '../../../src/screens/delete-account/containers/DeleteAccountScreen';
 import { EditProfileScreen } from '../../../src/screens/edit-profile/containers/EditProfileScreen';
@@ -12,9 +13,10 @@ import { signOutOfFirebase } from '../../../src/services/auth';
 import { getConfiguration, setConfiguration } from '../../../src/services/configuration';
 import { clearImageCaches } from '../../../src/services/imageCache';
 import { countUnsentPoints, stopAndClearTracking } from '../../../src/services/tracking/signOut';
+import { sessionEnded, sessionStarted } from '../../../src/store/session';
 import { backend } from '../backend';
 import { TEST_CAREGIVER_USER } from '../builders';
-import { renderInApp } from '../render';
+import { renderInApp, TEST_USER } from '../render';
 
 jest.mock('../../../src/services/auth');
 jest.mock('../../../src/services/imageCache', () => ({
@@ -92,6 +94,30 @@ describe('signing out', () => {
     await pressButton('Cerrar sesión');
 
     expect(await screen.findByText(/Falta enviar 3 puntos de ubicación/)).toBeVisible();
+    expect(stopAndClearTracking).not.toHaveBeenCalled();
+  });
+});
+
+describe('useSessionCleanup', () => {
+  function SessionCleanup() {
+    useSessionCleanup();
+    return null;
+  }
+
+  async function unmountAfter(action) {
+    const { store } = await renderInApp(<SessionCleanup />);
+    await act(async () => store.dispatch(action));
+    screen.unmount();
+  }
+
+  it('clears the device when Firebase ends the session', async () => {
+    await unmountAfter(sessionEnded());
+    expect(stopAndClearTracking).toHaveBeenCalled();
+    expect(clearImageCaches).toHaveBeenCalled();
+  });
+
+  it('keeps unsent data when the app unmounts during a session', async () => {
+    await unmountAfter(sessionStarted(TEST_USER.id));
     expect(stopAndClearTracking).not.toHaveBeenCalled();
   });
 });

@@ -14,7 +14,7 @@ import { backend } from '../backend';
 import { renderInApp } from '../render';
 
 jest.mock('../../../src/services/auth');
-jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(), getLinkingURL: () => null }));
 
 const ALL_CAPABILITIES = {
   email: true,

@@ -57,7 +57,7 @@ export async function createSharedHistory(server) {
     home: ADDRESSES.delValle,
   });
   const photoUrl = await uploadIllustration(server, user.id, { kind: 'dog' });
-  const dog = await createDog(server, user.id, { name: 'Firulais', photoUrl, vet: FREE_TEXT });
+  const dog = await createDog(server, user.id, { name: 'Firulais', photoUrl });
   const owner = { ...user, dogs: [dog] };
   const pair = { owner, caregiver };
 

@@ -1,6 +1,7 @@
 import type { Dog } from '../../../../domain/dog';
 import {
   buildDogFormSchema,
+  EMPTY_DOG_FORM,
   type DogFormInput,
   type DogFormOutput,
 } from '../../../../domain/dogForm';
@@ -9,22 +10,6 @@ import { useCloseForm } from '../../../hooks/account/useCloseForm';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { formatDay } from '../../../i18n/format';
-
-// The size has no default, because it sets the price.
-const EMPTY_FORM: Omit<DogFormInput, 'size'> = {
-  name: '',
-  breed: '',
-  birthDate: '',
-  weightKg: '',
-  photoUrl: null,
-  medication: '',
-  diet: '',
-  routine: '',
-  vaccines: '',
-  temperament: '',
-  vet: '',
-  emergencyContact: '',
-};
 
 function toFormInput({ id, ownerId, archived, birthDate, weightKg, ...fields }: Dog): DogFormInput {
   return {
@@ -39,7 +24,7 @@ export function useDogForm(dog: Dog | null) {
   const today = toDay(useServerTime());
   const form = useZodForm<DogFormInput, DogFormOutput>(
     buildDogFormSchema(today),
-    dog ? toFormInput(dog) : EMPTY_FORM,
+    dog ? toFormInput(dog) : EMPTY_DOG_FORM,
   );
   return { form, closeForm: useCloseForm(form.formState.isDirty) };
 }

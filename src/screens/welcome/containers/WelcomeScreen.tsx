@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { RoleChoiceField } from '../../../components/account/RoleChoiceField';
 import { SupportButton } from '../../../components/SupportButton';
 import { Button } from '../../../components/ui/Button';
-import { ErrorNotice } from '../../../components/ui/Notice';
+import { Notice } from '../../../components/ui/Notice';
 import { useCapabilities } from '../../../hooks/useCapabilities';
 import { commonText } from '../../../i18n/common';
+import { signInText } from '../../../i18n/signIn';
 import { UnavailableFeaturesNotice } from '../components/UnavailableFeaturesNotice';
 import { WelcomeFrame } from '../components/WelcomeFrame';
 import { LegalLinks } from './LegalLinks';
@@ -16,9 +17,11 @@ export function WelcomeScreen() {
 
   return (
     <WelcomeFrame>
-      <ErrorNotice error={error}>
-        <Button variant="secondary" size="compact" label={commonText.retry} onPress={retry} />
-      </ErrorNotice>
+      {error && (
+        <Notice tone="warning" icon="cloud-offline" text={signInText.connectionRequired}>
+          <Button variant="secondary" size="compact" label={commonText.retry} onPress={retry} />
+        </Notice>
+      )}
       {capabilities && <UnavailableFeaturesNotice capabilities={capabilities} />}
       <RoleChoiceField />
       <SignInAddressForm capabilities={capabilities} />
