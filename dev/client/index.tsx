@@ -1,4 +1,5 @@
 import '../../src/services/tracking/locationTask';
+import './insecureContext';
 
 import { registerRootComponent } from 'expo';
 import { connectAuthEmulator } from 'firebase/auth';

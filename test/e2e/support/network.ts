@@ -12,6 +12,8 @@ export async function goOffline(page: Page) {
     const filePath = request.isNavigationRequest() ? 'index.html' : new URL(request.url()).pathname;
     return route.fulfill({ path: path.join(WEB_EXPORT_DIRECTORY, decodeURIComponent(filePath)) });
   });
+  // Chromium does not treat a fulfilled document as local, and would keep it from the emulators.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
 }
 
