@@ -19,11 +19,11 @@ export async function createService(
   options: ServiceOptions = {},
 ) {
   const { status = 'active', units = 2 } = options;
-  const [owner, caregiver] = await Promise.all([
-    options.owner ?? createOwner(server, { home: ADDRESSES.condesa }),
+  const home = ADDRESSES.condesa;
+  const owner = options.owner ?? (await createOwner(server, { home }));
+  const caregiver =
     options.caregiver ??
-      createCaregiver(server, { services: { walkAreas: [ADDRESSES.condesa.borough] } }),
-  ]);
+    (await createCaregiver(server, { services: { walkAreas: [home.borough] } }));
   const schedule = buildSchedule(
     service,
     server.context.clock.now() + STARTABLE_LEAD_TIME_MS,

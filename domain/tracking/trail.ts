@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS, SECOND_MS, type Instant } from '../time';
 
 export const POINT_INTERVAL_MS = 30 * SECOND_MS;
 /** A position older than this is no longer shown as live. */
-export const STALE_AFTER_MS = 5 * MINUTE_MS;
+const STALE_AFTER_MS = 5 * MINUTE_MS;
 export const POINT_RETENTION_MS = 30 * DAY_MS;
 export const MAX_POINTS_PER_BATCH = 500;
 export const MAX_ACCURACY_M = 100_000;
