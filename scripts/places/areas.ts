@@ -21,7 +21,7 @@ export function compileAreaData(table: BuiltInTable, pack: DataPack): AreaData {
     neighborhood: null,
   }));
   const outsidePoints = table.outsidePlaces.flatMap(({ lat, lng }) =>
-    lat === '' ? [] : { lat, lng, borough: null, neighborhood: null },
+    lat === '' || lng === '' ? [] : { lat, lng, borough: null, neighborhood: null },
   );
 
   return {

@@ -29,10 +29,11 @@ const landmarkRowSchema = z.object({
   aliases: listSchema,
 });
 // Only the towns that border the service area have coordinates.
-const outsideRowSchema = z.union([
-  z.object({ name: z.string(), ...pointFields }),
-  z.object({ name: z.string(), lat: z.literal(''), lng: z.literal('') }),
-]);
+const outsideRowSchema = z.object({
+  name: z.string(),
+  lat: pointFields.lat.or(z.literal('')),
+  lng: pointFields.lng.or(z.literal('')),
+});
 const schematicPointSchema = z
   .string()
   .transform((text) => text.split(' ').map(Number))

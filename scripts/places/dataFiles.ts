@@ -3,7 +3,13 @@ import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import * as z from 'zod';
 
-const numberSchema = z.union([z.number(), z.string().min(1).transform(Number)]);
+const numberSchema = z.union([
+  z.number(),
+  z
+    .string()
+    .regex(/^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i, 'Expected a decimal number')
+    .transform(Number),
+]);
 
 // The ranges are wide enough for central Mexico, and catch swapped or projected coordinates.
 const latSchema = z.number().min(17).max(22);
@@ -38,7 +44,11 @@ function parseFile<Result>(filePath: string, parseText: (text: string) => Result
   }
 }
 
-function parseRecord<Value>(schema: z.ZodType<Value>, record: unknown, location: string): Value {
+function parseRecord<Schema extends z.ZodType>(
+  schema: Schema,
+  record: unknown,
+  location: string,
+): z.output<Schema> {
   const result = schema.safeParse(record, { reportInput: true });
   if (result.success) return result.data;
 
@@ -47,18 +57,30 @@ function parseRecord<Value>(schema: z.ZodType<Value>, record: unknown, location:
   throw new Error(`${location}, ${issue?.path.join('.')}=${value}: ${issue?.message}`);
 }
 
-/** Reads a comma-separated UTF-8 file with a header row. An error names the line and the column. */
-export function readCsv<Row>(filePath: string, rowSchema: z.ZodType<Row>): Row[] {
-  return parseFile(filePath, (text) =>
-    parse<Row, unknown>(text, {
-      columns: (header) => header.map((column) => column.toLowerCase()),
+function parseHeader(header: string[], requiredColumns: string[]): string[] {
+  const columns = header.map((column) => column.toLowerCase());
+  const missingColumns = requiredColumns.filter((column) => !columns.includes(column));
+  if (missingColumns.length > 0) {
+    throw new Error(`the header on the first line lacks the columns ${missingColumns.join(', ')}`);
+  }
+  return columns;
+}
+
+/** Reads a UTF-8 table with a header row. An error names the line, the column and the value. */
+export function readCsv<Schema extends z.ZodObject>(filePath: string, rowSchema: Schema) {
+  return parseFile(filePath, (text) => {
+    const rows = parse<z.output<Schema>, unknown>(text, {
+      columns: (header) => parseHeader(header, Object.keys(rowSchema.shape)),
+      delimiter: /[,;\t]/.exec(text)?.[0],
       record_delimiter: ['\r\n', '\n', '\r'],
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
       trim: true,
       on_record: (record, { lines }) => parseRecord(rowSchema, record, `line ${lines}`),
-    }),
-  );
+    });
+    if (rows.length === 0) throw new Error('the file has no rows');
+    return rows;
+  });
 }
 
 /** Reads a GeoJSON feature collection as rows of properties, each with its `geometry`. */

@@ -25,6 +25,7 @@ test('refuses a directory without borough outlines', () => {
 test.each([
   ['a byte order mark', `\ufeff${STATIONS_CSV}`],
   ['Windows line endings', STATIONS_CSV.replaceAll('\n', '\r\n')],
+  ['semicolons', STATIONS_CSV.replaceAll(',', ';')],
   ['empty rows', `${STATIONS_CSV}\n\n,,,,,,\n`],
   ['a key without its leading zero', STATIONS_CSV.replace('09014', '9014')],
 ])('reads a CSV file with %s', (_, content) => {
@@ -38,7 +39,8 @@ test.each([
     /stations\.csv: line 2, lat=-99.156/,
   ],
   ['an empty coordinate', STATIONS_CSV.replace('19.395', ''), /line 2, lat=""/],
-  ['a missing column', STATIONS_CSV.replace('system', 'sistema'), /system/],
+  ['a missing column', STATIONS_CSV.replace('system', 'sistema'), /lacks the columns system/],
+  ['no content', '', /no rows/],
   ['another encoding', Buffer.from(STATIONS_CSV.replace('Hueso', 'Peñón'), 'latin1'), /utf-8/],
 ])('names the cause for a CSV file with %s', (_, content, expectedMessage) => {
   expect(() => readStations(content)).toThrow(expectedMessage);

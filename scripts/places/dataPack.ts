@@ -17,8 +17,12 @@ import {
 
 const SERVICE_AREA = new Set<string>(BOROUGH_IDS);
 
-const textSchema = z.string().transform(normalizeLine);
-const placeSchema = z.object({ name: textSchema, borough_id: fiveDigitSchema, ...pointFields });
+const textSchema = z.string().overwrite(normalizeLine);
+const placeSchema = z.object({
+  name: textSchema.min(1),
+  borough_id: fiveDigitSchema,
+  ...pointFields,
+});
 const boroughSchema = z
   .object({ id: fiveDigitSchema, name: textSchema })
   .transform(({ id, name }) => ({ borough_id: id, name }));
@@ -47,7 +51,7 @@ function filterServiceArea<Row extends { borough_id: string }>(rows: Row[]) {
 export function readDataPack(directory: string) {
   const listExistingPaths = (fileNames: string[]) =>
     fileNames.map((fileName) => path.join(directory, fileName)).filter(existsSync);
-  const readRows = <Row>(schema: z.ZodType<Row>, ...fileNames: string[]) =>
+  const readRows = <Schema extends z.ZodObject>(schema: Schema, ...fileNames: string[]) =>
     listExistingPaths(fileNames).flatMap((filePath) => readCsv(filePath, schema));
   const readPolygons = <Row extends object>(schema: z.ZodType<Row>, fileName: string) =>
     listExistingPaths([fileName]).flatMap((filePath) =>

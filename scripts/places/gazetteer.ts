@@ -12,7 +12,9 @@ import type {
 import type { BuiltInTable } from './builtInTable';
 import type { DataPack } from './dataPack';
 import { mergeNeighborhoods, NEIGHBORHOOD_RADIUS_M, toAreaFeature } from './neighborhoods';
-import { calculatePolygonBounds, getRoadKind, shortenStreetName } from './shapes';
+import { calculatePolygonBounds, shortenStreetName } from './shapes';
+
+const MAIN_ROAD_CLASSES = ['motorway', 'trunk', 'primary'];
 
 function formatPostalCodeLabel(postalCode: string, neighborhood: string | null | undefined) {
   return neighborhood ? `${neighborhood}, CP ${postalCode}` : `CP ${postalCode}`;
@@ -54,7 +56,7 @@ function compilePackStreets(pack: DataPack): StreetFeature[] {
       names: [row.name, ...routeNames],
       borough: row.borough_id,
       bounds: calculateBounds(paths.flatMap(decodePath)),
-      isProminent: getRoadKind(row.class) !== 'street',
+      isProminent: MAIN_ROAD_CLASSES.includes(row.class),
       paths,
       houseNumbers: houseNumbersByStreet.get(row.id) ?? [],
     };

@@ -66,8 +66,12 @@ export function mergeNeighborhoods(table: BuiltInTable, pack: DataPack): AreaFea
     const key = toNameKey(feature.borough, feature.label);
     const homonyms = featuresByKey.get(key) ?? [];
     const duplicate = homonyms.find(({ bounds }) => estimateGapM(bounds, feature.bounds) === 0);
-    if (duplicate) duplicate.names = [...new Set([...duplicate.names, ...feature.names])];
-    else featuresByKey.set(key, [...homonyms, feature]);
+    if (duplicate) {
+      duplicate.names = [...new Set([...duplicate.names, ...feature.names])];
+      duplicate.isProminent ||= feature.isProminent;
+    } else {
+      featuresByKey.set(key, [...homonyms, feature]);
+    }
   }
   return [...featuresByKey.values()].flat();
 }

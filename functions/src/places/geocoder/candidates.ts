@@ -1,5 +1,5 @@
-import { estimateGapM } from '../geometry';
 import type { StreetFeature } from '../types';
+import { findCornerCandidates } from './corners';
 import { gatherEvidence, type HouseNumberIndex } from './houseNumbers';
 import {
   interpretQuery,
@@ -7,61 +7,13 @@ import {
   type Interpretation,
   type MatchedQuery,
 } from './interpretation';
-import type { NameMatch } from './matches';
-import { hasOverlap } from './query';
-import { findCorner, findStreetPoint, MAX_CORNER_GAP_M } from './streetPosition';
+import { findStreetPoint } from './streetPosition';
 
 const SHORTLIST_SIZE = 14;
 // Longer, since a street ranks without its cross street until its corner is found.
 const CORNER_SHORTLIST_SIZE = 40;
 const MAX_NUMBER_BONUS = 0.2;
 const HALF_BONUS_EVIDENCE = 3;
-
-function canBeCrossStreet(base: Interpretation, crossMatch: NameMatch): boolean {
-  const isUsed = base.spans.some((span) => hasOverlap(span, crossMatch));
-  return (
-    !isUsed &&
-    base.supports.every(
-      ({ match, score }) => !hasOverlap(match, crossMatch) || score < crossMatch.score,
-    )
-  );
-}
-
-function locateCorners(query: MatchedQuery, base: Interpretation, crossMatch: NameMatch) {
-  const corners: Candidate[] = [];
-  const street = base.feature;
-  if (street.kind !== 'street') return corners;
-
-  for (const cross of crossMatch.features) {
-    if (estimateGapM(street.bounds, cross.bounds) > MAX_CORNER_GAP_M) continue;
-    if (cross.kind !== 'street' || cross.label === street.label) continue;
-    const point = findCorner(street, cross);
-    if (!point) continue;
-
-    const [first, second] = base.match.start < crossMatch.start ? [street, cross] : [cross, street];
-    corners.push({
-      ...interpretQuery(query, base, point, crossMatch),
-      point,
-      precision: 'corner',
-      label: `${first.label} y ${second.label}`,
-    });
-  }
-  return corners;
-}
-
-function findCornerCandidates(query: MatchedQuery, interpretations: readonly Interpretation[]) {
-  const streetMatches = query.matches.filter(
-    ({ kind, startsPhrase }) => kind === 'street' && startsPhrase,
-  );
-  const corners: Candidate[] = [];
-  for (const base of interpretations.filter(({ match }) => streetMatches.includes(match))) {
-    for (const crossMatch of streetMatches) {
-      if (canBeCrossStreet(base, crossMatch))
-        corners.push(...locateCorners(query, base, crossMatch));
-    }
-  }
-  return corners;
-}
 
 function locateOnStreet(
   query: MatchedQuery,
@@ -79,13 +31,14 @@ function locateOnStreet(
   const interpretation = interpretQuery(query, base, point);
   const evidenceScore = evidence?.scorePoint(point) ?? 0;
   const bonus = (MAX_NUMBER_BONUS * evidenceScore) / (evidenceScore + HALF_BONUS_EVIDENCE);
+  const numberPrefix = /\d( .)?$/.test(street.label) ? ' No. ' : ' ';
   const isNumberConfirmed = evidence?.confirmsPoint(point);
   return {
     ...interpretation,
     score: interpretation.score + bonus,
     point,
     precision: isNumberConfirmed ? 'houseNumber' : 'street',
-    label: isNumberConfirmed ? `${street.label} ${houseNumber}` : street.label,
+    label: isNumberConfirmed ? `${street.label}${numberPrefix}${houseNumber}` : street.label,
   };
 }
 

@@ -40,6 +40,16 @@ describe('names as people write them', () => {
     expect(findPlaces(text)[0]).toMatchObject({ label: 'Nápoles', precision: 'neighborhood' });
   });
 
+  test.each([
+    ['Londres 20, Ecatepec', 'Ecatepec de Morelos'],
+    ['Durango 45, Valle Dorado', 'Valle Dorado'],
+  ])(
+    'a street known only elsewhere does not displace the typed area: %s',
+    (text, expectedLabel) => {
+      expect(findPlaces(text)[0].label).toBe(expectedLabel);
+    },
+  );
+
   test('every borough is found by its name', () => {
     const foundIds = BOROUGH_IDS.map((id) => findPlaces(getBoroughName(id))[0]?.borough);
     expect(foundIds).toEqual(BOROUGH_IDS);

@@ -9,8 +9,8 @@ import {
   type AreaReading,
   type Support,
 } from './context';
-import type { NameMatch, WeightedToken } from './matches';
-import { isHouseNumber, type Span } from './query';
+import { EXACT_QUALITY, type NameMatch, type WeightedToken } from './matches';
+import { hasOverlap, isHouseNumber, type Span } from './query';
 
 // Priors decide between names that match about equally well.
 const KIND_PRIORS: Record<Feature['kind'], number> = {
@@ -23,9 +23,12 @@ const KIND_PRIORS: Record<Feature['kind'], number> = {
   street: 0,
 };
 const PROMINENCE_PRIOR = 0.08;
+const MAIN_ROAD_PRIOR = 0.18;
 const CITY_CENTER_PRIOR = 0.25;
 const CITY_CENTER = { lat: 19.41, lng: -99.165 };
 const HALF_PRIOR_DISTANCE_M = 8000;
+
+const IGNORED_AREA_COST = 1.2;
 
 /** The query with everything that its words may name. */
 export interface MatchedQuery {
@@ -55,7 +58,20 @@ export interface Candidate extends Interpretation {
 function calculatePrior({ kind, bounds, isProminent }: Feature): number {
   const distanceM = estimatePointGapM(bounds, CITY_CENTER);
   const centerPrior = CITY_CENTER_PRIOR / (1 + distanceM / HALF_PRIOR_DISTANCE_M);
-  return KIND_PRIORS[kind] + (isProminent ? PROMINENCE_PRIOR : 0) + centerPrior;
+  const prominencePrior = kind === 'street' ? MAIN_ROAD_PRIOR : PROMINENCE_PRIOR;
+  return KIND_PRIORS[kind] + (isProminent ? prominencePrior : 0) + centerPrior;
+}
+
+/** Ranks `Londres` in Coyoacán below Ecatepec itself for `Londres 20, Ecatepec`. */
+function calculateIgnoredAreaCost(query: MatchedQuery, usedSpans: readonly Span[]): number {
+  const hasIgnoredArea = query.areaReadings.some(
+    ({ match }) =>
+      match.quality >= EXACT_QUALITY &&
+      match.startsPhrase &&
+      !match.isKindContradicted &&
+      usedSpans.every((span) => !hasOverlap(span, match)),
+  );
+  return hasIgnoredArea ? IGNORED_AREA_COST : 0;
 }
 
 /** Scores a feature at `point`, or anywhere in its bounding box if `point` is null. */
@@ -84,5 +100,7 @@ export function interpretQuery(
     point ? estimateAreaGapM(area, point) : estimateGapM(area.bounds, feature.bounds),
   );
   for (const support of supports) score += support.score;
+  if (feature.kind === 'street' && supports.length === 0)
+    score -= calculateIgnoredAreaCost(query, spans);
   return { match, feature, houseNumber, spans, supports, score };
 }

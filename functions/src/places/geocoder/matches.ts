@@ -4,6 +4,8 @@ import type { IndexedName, NameIndex } from './nameIndex';
 import { containsSpan, extendToPhrase, type Span, type Token } from './query';
 import { isNumeric } from './terms';
 
+/** The quality of a name typed whole and without typos, less a margin for rounding. */
+export const EXACT_QUALITY = 0.99;
 /** People shorten `Doctor José María Vértiz` to `Vértiz`, but not to `José`. */
 const MIN_NAME_COVERAGE = 0.3;
 const JOINED_WORDS_SIMILARITY = 0.9;

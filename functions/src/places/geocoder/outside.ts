@@ -1,10 +1,9 @@
 import type { Candidate, MatchedQuery } from './interpretation';
-import type { NameMatch } from './matches';
+import { EXACT_QUALITY, type NameMatch } from './matches';
 import { containsSpan, type Span, type Token } from './query';
 import { toTerm } from './terms';
 import { CITY_QUALIFIERS } from './vocabulary';
 
-const EXACT_QUALITY = 0.99;
 const QUALIFIER_TERMS = new Set(CITY_QUALIFIERS.map(toTerm));
 
 /** Returns the spans of the outside cities and states that end the query, last first. */

@@ -1,4 +1,5 @@
 import type { Place } from '../../../../domain/place';
+import { estimateDistanceM } from '../geometry';
 import type { Locator } from '../locator';
 import type { Candidate } from './interpretation';
 import type { WeightedToken } from './matches';
@@ -11,6 +12,7 @@ const MIN_EXPLAINED_RATIO = 0.7;
 // Maps often shorten a street's name, as `Mariano Matamoros` to `Matamoros`.
 const MIN_STREET_EXPLAINED_RATIO = 0.45;
 const MIN_STANDALONE_QUALITY = 0.65;
+const SAME_CORNER_DISTANCE_M = 200;
 const COORDINATE_DECIMALS = 5;
 
 function findExplainedTokens({ spans, supports }: Candidate, tokens: readonly WeightedToken[]) {
@@ -51,7 +53,23 @@ function toPlace({ feature, point, precision, label }: Candidate, locatePoint: L
   };
 }
 
-/** Returns the best candidate, and the rivals that score about as well and explain as many words. */
+/** Returns true if `candidate` explains only some of the words that `best` does, and no others. */
+function explainsLess(candidate: Candidate, best: Candidate, tokens: readonly WeightedToken[]) {
+  const bestTokens = findExplainedTokens(best, tokens);
+  const candidateTokens = findExplainedTokens(candidate, tokens);
+  return (
+    candidateTokens.length < bestTokens.length &&
+    candidateTokens.every((token) => bestTokens.includes(token))
+  );
+}
+
+function isDuplicate(first: Place, second: Place): boolean {
+  if (first.precision !== second.precision) return false;
+  if (first.label === second.label && first.borough === second.borough) return true;
+  return first.precision === 'corner' && estimateDistanceM(first, second) < SAME_CORNER_DISTANCE_M;
+}
+
+/** Returns the best candidate, and the rivals that fit the query about as well. */
 export function selectPlaces(
   candidates: readonly Candidate[],
   tokens: readonly WeightedToken[],
@@ -61,15 +79,14 @@ export function selectPlaces(
   if (!best) return [];
 
   const minScore = Math.max(best.score * MIN_SCORE_RATIO, best.score - MAX_SCORE_DEFICIT);
-  const minExplainedCount = findExplainedTokens(best, tokens).length;
-  const places = new Map<string, Place>();
+
+  const places: Place[] = [];
   for (const candidate of candidates) {
-    if (candidate.score < minScore || places.size === MAX_PLACE_COUNT) break;
-    if (findExplainedTokens(candidate, tokens).length < minExplainedCount) continue;
+    if (candidate.score < minScore || places.length === MAX_PLACE_COUNT) break;
+    if (explainsLess(candidate, best, tokens)) continue;
 
     const place = toPlace(candidate, locatePoint);
-    const key = `${place.label}:${place.precision}:${place.borough}`;
-    if (!places.has(key)) places.set(key, place);
+    if (!places.some((other) => isDuplicate(place, other))) places.push(place);
   }
-  return [...places.values()];
+  return places;
 }

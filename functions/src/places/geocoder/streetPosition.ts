@@ -1,25 +1,16 @@
 import type { Coordinates } from '../../../../domain/geo';
-import {
-  decodePath,
-  estimateDistanceM,
-  estimatePointGapM,
-  findMinimum,
-  findNearest,
-  interpolatePoint,
-} from '../geometry';
-import type { AreaFeature, Bounds, StreetFeature } from '../types';
+import { decodePath, estimateDistanceM, findMinimum, interpolatePoint } from '../geometry';
+import type { AreaFeature, StreetFeature } from '../types';
 import { estimateAreaGapM } from './context';
 import type { HouseNumberEvidence } from './houseNumbers';
 
 const SAMPLE_SPACING_M = 20;
-/** Streets that meet need not share a vertex, and a side street stops short of a wide avenue. */
-export const MAX_CORNER_GAP_M = 90;
 // In the units of a house number's evidence.
 const COST_PER_METER_OUTSIDE_AREA = 0.01;
 const COST_PER_METER_FROM_MIDDLE = 0.0005;
 
 /** Returns closely spaced points along `street`. */
-function sampleStreet(street: StreetFeature): Coordinates[] {
+export function sampleStreet(street: StreetFeature): Coordinates[] {
   const samples: Coordinates[] = [];
   for (const path of street.paths) {
     const vertices = decodePath(path);
@@ -32,10 +23,6 @@ function sampleStreet(street: StreetFeature): Coordinates[] {
     });
   }
   return samples;
-}
-
-function filterNear<Point extends Coordinates>(points: Point[], bounds: Bounds, maxGapM: number) {
-  return points.filter((point) => estimatePointGapM(bounds, point) <= maxGapM);
 }
 
 function calculateCentroid(points: readonly Coordinates[]): Coordinates {
@@ -70,17 +57,4 @@ export function findStreetPoint(
       estimateDistanceM(point, middle) * COST_PER_METER_FROM_MIDDLE -
       (evidence?.scorePoint(point) ?? 0),
   )?.point;
-}
-
-/** Returns where two streets meet, or undefined if they do not. */
-export function findCorner(first: StreetFeature, second: StreetFeature): Coordinates | undefined {
-  const firstSamples = filterNear(sampleStreet(first), second.bounds, MAX_CORNER_GAP_M);
-  const secondSamples = filterNear(sampleStreet(second), first.bounds, MAX_CORNER_GAP_M);
-  const measureGapM = (point: Coordinates) => {
-    const nearest = findNearest(secondSamples, point);
-    return nearest ? estimateDistanceM(point, nearest) : Infinity;
-  };
-
-  const corner = findMinimum(firstSamples, measureGapM);
-  return corner && measureGapM(corner) <= MAX_CORNER_GAP_M ? corner : undefined;
 }
