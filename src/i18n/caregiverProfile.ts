@@ -76,7 +76,7 @@ export const caregiverProfileText = {
   rates: {
     title: 'Servicios y tarifas',
     none: 'Por ahora no ofrece ningún servicio.',
-    note: `Precios por perro, en MXN. Se suma una tarifa de servicio del ${FEE_PERCENT}% y ves el total antes de confirmar.`,
+    note: `Precios por perro, en MXN. Se suma una cuota de servicio del ${FEE_PERCENT}% y ves el total antes de confirmar.`,
     maxDogsLabel: 'Perros por reserva',
     capacityLabel: 'Huéspedes a la vez',
     upTo: (count: number) => (count === 1 ? 'Solo 1' : `Hasta ${count}`),

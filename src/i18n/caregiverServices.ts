@@ -5,7 +5,7 @@ import { commonText } from './common';
 import { formatCount } from './format';
 
 export const servicesText = {
-  intro: `Pon tu precio por perro, en pesos. Al dueño le sumamos la tarifa de servicio del ${FEE_PERCENT}%.`,
+  intro: `Pon tu precio por perro, en pesos. Al dueño le sumamos la cuota de servicio del ${FEE_PERCENT}%.`,
   descriptions: {
     boarding: 'En tu casa, por noche',
     daycare: 'En tu casa, por hora',
