@@ -15,6 +15,8 @@ import { getCollection, getDocumentRef, readQuery } from '../../functions/src/co
 import { deliverMessage, type MessageClient } from '../../src/services/chat/messageDelivery';
 import type { OutboxTransport } from '../../src/store/outbox/types';
 
+const INSERT_BATCH_SIZE = 500;
+
 /** Creates an owner and an approved caregiver who have no thread yet. */
 export async function createChatPair(server: LocalServer) {
   const [owner, caregiver] = await Promise.all([createOwner(server), createCaregiver(server)]);
@@ -40,18 +42,22 @@ export async function insertMessages(server: LocalServer, pair: ChatPair, messag
     isRead: true,
   });
 
-  const writer = db.bulkWriter({ throttling: false });
+  let batch = db.batch();
   for (let index = 1; index < messageCount; index += 1) {
     const id = randomUUID();
-    void writer.create(getDocumentRef(db, 'messages', id), {
+    batch.create(getDocumentRef(db, 'messages', id), {
       ...first,
       id,
       senderId: index % 2 === 0 ? pair.owner.id : pair.caregiver.id,
       body: `Mensaje ${index + 1}.`,
       sentAt: Timestamp.fromMillis(startTime + index * SECOND_MS),
     });
+    if (index % INSERT_BATCH_SIZE === 0) {
+      await batch.commit();
+      batch = db.batch();
+    }
   }
-  await writer.close();
+  await batch.commit();
 }
 
 export async function blockUser(server: LocalServer, blockerId: string, blockedId: string) {

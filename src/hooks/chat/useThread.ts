@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import {
   buildThreadId,
@@ -13,7 +13,8 @@ import {
   type PublicIdentity,
 } from '../../../domain/party';
 import { createDocumentSource } from '../../services/listeners';
-import { useAppSelector } from '../../store/hooks';
+import { counterpartSaved } from '../../store/chat/slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useActionQuery } from '../useActionQuery';
 import { useListener } from '../useListener';
 import { useInbox } from './useInbox';
@@ -28,6 +29,7 @@ export interface ThreadState {
 
 export function useThread(partyIds: PartyIds, party: Party): ThreadState {
   const threadId = buildThreadId(partyIds);
+  const dispatch = useAppDispatch();
   // The inbox's saved copy is kept current all session, so the thread needs none of its own.
   const { data } = useListener({ ...createDocumentSource('threads', threadId), cacheKey: null });
   const inboxThread = useInbox().data?.find(({ id }) => id === threadId) ?? null;
@@ -38,14 +40,17 @@ export function useThread(partyIds: PartyIds, party: Party): ThreadState {
 
   const savedCounterpart = useAppSelector((state) => state.chat.counterparts[threadId]);
   const isNewFromLink = data === null && !savedCounterpart && party === 'owner';
-  const profile = useActionQuery(
+  const { data: caregiver } = useActionQuery(
     'caregivers.getPublicProfile',
     isNewFromLink ? { caregiverId: partyIds.caregiverId } : null,
   );
+  useEffect(() => {
+    if (caregiver) dispatch(counterpartSaved({ threadId, counterpart: caregiver.profile }));
+  }, [caregiver, dispatch, threadId]);
 
   return {
     thread,
     unreadAtOpen: unreadAtOpen ?? listUnreadMessages(thread, party),
-    counterpart: thread?.[getOtherParty(party)] ?? savedCounterpart ?? profile.data?.profile,
+    counterpart: thread?.[getOtherParty(party)] ?? savedCounterpart,
   };
 }

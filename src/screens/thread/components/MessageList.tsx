@@ -12,6 +12,8 @@ import { MessageBubble, type MessageActions } from './MessageBubble';
 
 // In viewport heights from the end. Within it the list follows new messages.
 const FOLLOW_THRESHOLD = 0.25;
+// In viewport heights from the start.
+const LOAD_OLDER_THRESHOLD = 0.5;
 const POSITION_OPTIONS = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
@@ -27,7 +29,7 @@ interface MessageListProps extends MessageActions {
   lastQueuedId: string | undefined;
   header: ReactElement;
   intro: ReactElement;
-  onStartReached: () => void;
+  onScrollNearStart: () => void;
 }
 
 function Separator({ label, tone }: { label: string; tone: Tone }) {
@@ -44,9 +46,10 @@ function findUnreadIndex(rows: ThreadRow[]): number | undefined {
 }
 
 export function MessageList(props: MessageListProps) {
-  const { rows, lastQueuedId, header, intro, onStartReached, ...bubbleProps } = props;
+  const { rows, lastQueuedId, header, intro, onScrollNearStart, ...bubbleProps } = props;
   const now = useServerTime();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const previousOffset = useRef(0);
   const [initialScrollIndex] = useState(() => findUnreadIndex(rows));
   const [isAtEnd, setIsAtEnd] = useState(true);
 
@@ -58,6 +61,11 @@ export function MessageList(props: MessageListProps) {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
     setIsAtEnd(distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD);
+
+    // `onStartReached` would also load a second page when the thread opens at an early unread message.
+    const isNearStart = contentOffset.y < layoutMeasurement.height * LOAD_OLDER_THRESHOLD;
+    if (isNearStart && contentOffset.y < previousOffset.current) onScrollNearStart();
+    previousOffset.current = contentOffset.y;
   }
 
   function renderRow({ item: row }: { item: ThreadRow }): ReactElement {
@@ -88,7 +96,6 @@ export function MessageList(props: MessageListProps) {
         contentContainerStyle={LIST_PADDING}
         initialScrollIndex={initialScrollIndex}
         maintainVisibleContentPosition={POSITION_OPTIONS}
-        onStartReached={onStartReached}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}

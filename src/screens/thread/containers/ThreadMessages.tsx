@@ -82,7 +82,7 @@ export function ThreadMessages(props: ThreadMessagesProps) {
           />
         }
         intro={<ThreadIntro party={party} onChoosePrompt={onChoosePrompt} />}
-        onStartReached={history.loadOlder}
+        onScrollNearStart={history.loadOlder}
         onOpenPhoto={openPhoto}
         onRetry={(messageId) => dispatch(outboxItemRetried(messageId))}
         onDiscard={(messageId) => dispatch(outboxItemDiscarded(messageId))}
