@@ -29,7 +29,7 @@ export const CLOSED_STATUSES = BOOKING_STATUSES.filter((status) => !OPEN_STATUSE
 /** After completion the dog may still be there, so address, care card and chat stay open. */
 export const POST_SERVICE_ACCESS_MS = 48 * HOUR_MS;
 /** How long after completion a review or a problem report is accepted. */
-export const FEEDBACK_WINDOW_MS = 14 * DAY_MS;
+const FEEDBACK_WINDOW_MS = 14 * DAY_MS;
 export const NO_SHOW_DELAY_MS = 30 * MINUTE_MS;
 
 export type Actor = Party | 'operator' | 'system';
@@ -42,7 +42,7 @@ export interface BookingEvent {
   reason: string | null;
 }
 
-export type BookedDog = Pick<Dog, 'id' | 'name' | 'size' | 'photoUrl'>;
+type BookedDog = Pick<Dog, 'id' | 'name' | 'size' | 'photoUrl'>;
 
 /** The approximate location of the care: the caregiver's home, or the owner's for a walk. */
 export interface CareArea extends Area {

@@ -2,7 +2,7 @@ import type { Actor, Booking } from './booking';
 import { calculatePercentage, type Cents } from './money';
 import { HOUR_MS, type Instant } from './time';
 
-export type RefundPercent = 100 | 50 | 0;
+type RefundPercent = 100 | 50 | 0;
 
 export interface RefundDeadlines {
   /** An owner who cancels strictly before this instant gets 100%. */
@@ -11,7 +11,7 @@ export interface RefundDeadlines {
   halfRefundUntil: Instant;
 }
 
-export interface Cancellation {
+interface Cancellation {
   actor: Actor;
   cancelledAt: Instant;
   isCaregiverSuspended: boolean;

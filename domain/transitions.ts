@@ -21,7 +21,7 @@ export type TransitionName =
 
 export type TransitionErrorCode = 'forbidden' | 'statusConflict' | 'tooEarly' | 'deadlinePassed';
 
-export interface Transition {
+interface Transition {
   from: readonly BookingStatus[];
   to: BookingStatus;
   actors: readonly Actor[];

@@ -51,7 +51,7 @@ export function AdminScreen({ route }: StaticScreenProps<{ section?: AdminSectio
   const { Content } = SECTION_DETAILS[currentSection];
 
   return (
-    <Page wide title={commonText.tabs.Admin}>
+    <Page wide title={commonText.tabs.Admin} subtitle={adminText.sections[currentSection]}>
       <View className={isWide ? 'flex-row gap-8' : 'gap-4'}>
         <PillScroller>
           {' '}
