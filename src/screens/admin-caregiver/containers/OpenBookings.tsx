@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-
 import type { CaregiverProfile } from '../../../../domain/caregiver';
-import { BookingRow } from '../../../components/booking/BookingRow';
+import { AdminBookingRow } from '../../../components/admin/AdminBookingRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Notice } from '../../../components/ui/Notice';
 import { ResourceView } from '../../../components/ui/ResourceView';
@@ -11,7 +9,6 @@ import { adminCaregiverText as text } from '../../../i18n/adminCaregivers';
 import { createCaregiverOpenBookingsSource } from '../../../services/caregivers';
 
 export function OpenBookings({ profile }: { profile: CaregiverProfile }) {
-  const navigation = useNavigation();
   const openBookings = useListener(createCaregiverOpenBookingsSource(profile.userId));
 
   return (
@@ -24,11 +21,7 @@ export function OpenBookings({ profile }: { profile: CaregiverProfile }) {
             <>
               {profile.suspended && <Notice tone="warning" text={text.suspendedBookings} />}
               {bookings.map((booking) => (
-                <BookingRow
-                  key={booking.id}
-                  booking={booking}
-                  onPress={() => navigation.navigate('AdminBooking', { bookingId: booking.id })}
-                />
+                <AdminBookingRow key={booking.id} booking={booking} />
               ))}
             </>
           )
