@@ -4,7 +4,7 @@ import { toDay, type Instant } from '../../domain/time';
 import { formatCount, formatDay } from './format';
 
 /** `15 de enero de 2027` */
-export function formatLongDate(instant: Instant): string {
+function formatLongDate(instant: Instant): string {
   return formatDay(toDay(instant), "d 'de' MMMM 'de' yyyy");
 }
 
