@@ -3,6 +3,7 @@ import { LaunchView } from '../components/app/LaunchView';
 import { SignOutButton } from '../components/account/SignOutButton';
 import { ErrorState } from '../components/ui/EmptyState';
 import { useIsDeletingAccount } from '../hooks/account/useDeleteAccount';
+import { useSessionCleanup } from '../hooks/account/useSessionCleanup';
 import { CurrentUserContext, useUserId } from '../hooks/useCurrentUser';
 import { useListener } from '../hooks/useListener';
 import { createDocumentSource } from '../services/listeners';
@@ -10,6 +11,7 @@ import { MainNavigation } from './MainNavigation';
 import { ProfileSetupNavigation } from './ProfileSetupNavigation';
 
 export function SignedInApp() {
+  useSessionCleanup();
   const { data: user, error, retry } = useListener(createDocumentSource('users', useUserId()));
   const isDeletingAccount = useIsDeletingAccount();
 
