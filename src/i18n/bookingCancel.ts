@@ -4,7 +4,7 @@ export const cancelText = {
   alreadyRefunded: 'Ya reembolsado',
   refund: 'Te devolvemos',
   policies: {
-    100: 'Te corresponde el reembolso completo, con la tarifa de servicio incluida.',
+    100: 'Te corresponde el reembolso completo, con la cuota de servicio incluida.',
     50: 'Faltan entre 24 y 48 horas para el inicio, así que el reembolso es del 50%.',
     0: 'El plazo de reembolso terminó 24 horas antes del inicio.',
   },

@@ -4,7 +4,7 @@ export const priceText = {
   title: 'Precio',
   earnings: 'Para ti',
   subtotal: 'Subtotal',
-  fee: `Tarifa de servicio (${FEE_PERCENT}%)`,
+  fee: `Cuota de servicio (${FEE_PERCENT}%)`,
   total: 'Total',
 };
 

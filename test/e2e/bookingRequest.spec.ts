@@ -44,7 +44,7 @@ test('acceptance 3: three nights for a small and a large dog cost 3,135 MXN', as
   await page.getByRole('button', { name: 'Solicitar reserva' }).click();
 
   await expect(page.getByText('Subtotal$2,850.00')).toBeVisible();
-  await expect(page.getByText('Tarifa de servicio (10%)$285.00')).toBeVisible();
+  await expect(page.getByText('Cuota de servicio (10%)$285.00')).toBeVisible();
   await expect(page.getByText('Total$3,135.00 MXN')).toBeVisible();
   expect(await readBooking(server, await confirmRequest(page))).toMatchObject({
     status: 'requested',
