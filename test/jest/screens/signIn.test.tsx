@@ -109,7 +109,7 @@ describe('profile setup', () => {
   it('offers no upload without a MediaStore', async () => {
     setConfiguration({ ...getConfiguration(), mediaStore: null });
     await renderInApp(<ProfileSetupScreen />);
-    expect(screen.getByText('Subir fotos no está disponible por ahora.')).toBeVisible();
+    expect(await screen.findByText('Subir fotos no está disponible por ahora.')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Elegir foto' })).toBeNull();
   });
 });
