@@ -21,7 +21,7 @@ export function TextField({ label, hint, error, className = '', ...inputProps }:
         accessibilityHint={error ?? hint}
         placeholderTextColor={palette.secondary}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-        className={`rounded-xl border bg-card px-3.5 py-3 font-regular text-[16px] text-primary placeholder:text-secondary ${heightClass} ${borderClasses} ${className}`}
+        className={`rounded-xl border bg-card px-3.5 py-3 font-regular text-[16px] text-primary placeholder:text-secondary placeholder-shown:text-primary ${heightClass} ${borderClasses} ${className}`}
         {...inputProps}
       />
     </Field>
