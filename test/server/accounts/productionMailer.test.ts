@@ -9,7 +9,7 @@ import { getTestStack } from '../../../dev/tools/stack';
 import { prepareFunctionsBundle } from '../../../scripts/bundleFunctions';
 import { startSmtpServer } from '../../support/smtpServer';
 
-const BUNDLE_DIRECTORY = path.resolve(getTestStack().stateDirectory, 'production-functions');
+const BUNDLE_DIRECTORY = path.resolve(getTestStack().stateDirectory, 'production-mailer');
 const EMAIL = 'ana@example.com';
 
 const REQUEST_CODE_SCRIPT = `
