@@ -4,7 +4,7 @@ import type { SearchResult } from './match';
 /** More markers than this slow a phone's map. */
 export const MAX_PINNED_RESULTS = 60;
 
-const MARKER_SIZE_PX = { width: 100, height: 36 };
+const MARKER_SIZE_PX = { width: 88, height: 34 };
 
 /** The results that share one marker, which sits on the pin of the first. */
 export type PinGroup = [SearchResult, ...SearchResult[]];

@@ -112,8 +112,10 @@ export const searchText = {
     label: 'Mapa de cuidadores',
     origin: (label: string) => `Tu búsqueda: ${label}`,
     pinText: (totalCents: Cents, otherCount: number) =>
-      formatMoneyShort(totalCents) + (otherCount > 0 ? ` y ${otherCount} más` : ''),
-    pinLabel: (name: string, pinText: string) => `Ver en el mapa a ${name}, ${pinText}`,
+      formatMoneyShort(totalCents) + (otherCount > 0 ? ` (+${otherCount})` : ''),
+    pinLabel: (name: string, totalCents: Cents, otherCount: number) =>
+      `Ver en el mapa a ${name}, ${formatMoneyShort(totalCents)}` +
+      (otherCount > 0 ? ` y ${otherCount} más` : ''),
     searchArea: 'Buscar en esta zona',
     showMore: (shownCount: number, totalCount: number) =>
       `Ver más (${shownCount} de ${totalCount})`,

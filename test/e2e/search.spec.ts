@@ -1,3 +1,4 @@
+import { createCity } from '../../bench/support/city';
 import { ADDRESSES } from '../../dev/factories/addresses';
 import { createCaregiver, DEFAULT_SERVICES } from '../../dev/factories/caregivers';
 import { createOwner } from '../../dev/factories/users';
@@ -9,6 +10,7 @@ import {
   expectResults,
   getNoResultsHeading,
   getResultCard,
+  getResultCards,
   getStayDays,
   openLocationSheet,
   searchCaregivers,
@@ -29,13 +31,18 @@ async function createTwoCaregivers(server) {
   });
 }
 
+async function openTwoResults(server, openApp) {
+  await createTwoCaregivers(server);
+  const page = await openApp(await createOwner(server));
+  await searchCaregivers(page, 'boarding', ...getStayDays());
+  return page;
+}
+
 test('acceptance 4: the "no dogs at home" filter lists only the caregiver without dogs', async ({
   server,
   openApp,
 }) => {
-  await createTwoCaregivers(server);
-  const page = await openApp(await createOwner(server));
-  await searchCaregivers(page, 'boarding', ...getStayDays());
+  const page = await openTwoResults(server, openApp);
   await expectResults(page, ['Mariana O.', 'Diego R.']);
 
   await page.getByRole('button', { name: 'Filtros' }).click();
@@ -69,9 +76,7 @@ test('a search survives Back, a reload, and a reload with no connection', async 
   server,
   openApp,
 }) => {
-  await createTwoCaregivers(server);
-  const page = await openApp(await createOwner(server));
-  await searchCaregivers(page, 'boarding', ...getStayDays());
+  const page = await openTwoResults(server, openApp);
   await page.getByRole('button', { name: /^Ordenar por/ }).click();
   await page.getByRole('radio', { name: 'Menor precio' }).click();
   const expectedNames = ['Diego R.', 'Mariana O.'];
@@ -102,13 +107,26 @@ test('the empty state leads to results in one tap', async ({ server, openApp }) 
   await expectResults(page, ['Mariana O.']);
 });
 
+test('scrolling loads the remaining pages', async ({ server, openApp }) => {
+  await createCity(server.context, 150);
+  const page = await openApp(await createOwner(server));
+  await searchCaregivers(page, 'boarding', ...getStayDays());
+  const showMoreButton = page.getByRole('button', { name: 'Ver más' });
+  await expect(showMoreButton).toBeAttached();
+
+  await getResultCards(page).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    expect(await showMoreButton.count()).toBe(0);
+  }).toPass({ timeout: 30_000 });
+});
+
 test('a pin opens its card, and the search follows a pan of the map', async ({
   server,
   openApp,
 }) => {
-  await createTwoCaregivers(server);
-  const page = await openApp(await createOwner(server));
-  await searchCaregivers(page, 'boarding', ...getStayDays());
+  const page = await openTwoResults(server, openApp);
   await page.getByRole('tab', { name: 'Mapa' }).click();
 
   await page.getByRole('button', { name: 'Ver en el mapa a Diego R., $990' }).click();
@@ -128,9 +146,7 @@ test('the comparison marks the best values, survives a reload, and leads to a re
   server,
   openApp,
 }) => {
-  await createTwoCaregivers(server);
-  const page = await openApp(await createOwner(server));
-  await searchCaregivers(page, 'boarding', ...getStayDays());
+  const page = await openTwoResults(server, openApp);
 
   await page.getByRole('checkbox', { name: 'Comparar a Mariana O.' }).click();
   await page.getByRole('checkbox', { name: 'Comparar a Diego R.' }).click();
@@ -146,9 +162,7 @@ test('the comparison marks the best values, survives a reload, and leads to a re
 });
 
 test('a favorite saved in the results shows on Inicio', async ({ server, openApp }) => {
-  await createTwoCaregivers(server);
-  const page = await openApp(await createOwner(server));
-  await searchCaregivers(page, 'boarding', ...getStayDays());
+  const page = await openTwoResults(server, openApp);
 
   await page.getByRole('button', { name: 'Guardar a Diego R. en favoritos' }).click();
   await page.getByRole('tab', { name: 'Inicio' }).click();

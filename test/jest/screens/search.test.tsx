@@ -18,6 +18,8 @@ import { buildBooking, TEST_CAREGIVER_USER, TEST_DOG } from '../builders';
 import { renderInApp } from '../render';
 
 jest.mock('../../../src/services/nativeMaps', () => ({ isNativeMapAvailable: () => true }));
+// Queries then run the list's layout timers inside `act`.
+jest.useFakeTimers();
 
 const PROFILES = ['Mariana Ortega', 'Diego Ramírez', 'Ximena Vargas', 'Luis Castillo'].map(
   (name) => buildNewCaregiver({ ...TEST_CAREGIVER_USER, id: name, name }).profile,

@@ -16,7 +16,6 @@ import { TextField } from '../../../components/form/TextField';
 import { Button } from '../../../components/ui/Button';
 import { PillGroup, type Option } from '../../../components/ui/Pill';
 import { Sheet } from '../../../components/ui/Sheet';
-import { formatMoneyShort } from '../../../i18n/format';
 import { searchText } from '../../../i18n/search';
 import { describeIssue } from '../../../i18n/validation';
 
@@ -56,7 +55,7 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps) {
   const [maxTotalText, setMaxTotalText] = useState(
-    filters.maxTotalCents === null ? '' : formatMoneyShort(filters.maxTotalCents),
+    filters.maxTotalCents === null ? '' : String(filters.maxTotalCents / 100),
   );
   const maxTotalError = findAmountError(maxTotalText);
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { SearchLocation } from '../../../../domain/place';
+import type { SearchResult } from '../../../../domain/search/match';
 import { groupByPin, MAX_PINNED_RESULTS, type PinGroup } from '../../../../domain/search/pins';
 import { fitCamera } from '../../../components/map/camera';
 import { CityMap } from '../../../components/map/CityMap';
@@ -13,6 +14,7 @@ import { NextInGroupButton } from './NextInGroupButton';
 import type { RenderResult, SearchResults } from './types';
 
 const MIN_CAMERA_RADIUS_M = 700;
+const MIN_FITTED_COUNT = 10;
 // Used until the views have been measured.
 const ESTIMATED_MAP_SIZE_PX = 390;
 const ESTIMATED_CARD_HEIGHT_PX = 190;
@@ -36,6 +38,12 @@ interface ResultMapProps {
   className: string;
 }
 
+/** With many results, only the first half are fitted: in a wider view most pins would merge. */
+function fitResults(results: SearchResult[], origin: SearchLocation): MapCamera {
+  const fitted = results.slice(0, Math.max(MIN_FITTED_COUNT, results.length / 2));
+  return fitCamera([origin, ...fitted.map(({ caregiver }) => caregiver.pin)], MIN_CAMERA_RADIUS_M);
+}
+
 export function ResultMap({
   search,
   location,
@@ -52,10 +60,9 @@ export function ResultMap({
 
   const { queryHash } = search;
   const results = search.data?.results.slice(0, MAX_PINNED_RESULTS) ?? [];
-  const points = [location, ...results.map(({ caregiver }) => caregiver.pin)];
   // A new search fits the camera to its results again.
   const move = lastMove?.queryHash === queryHash ? lastMove : null;
-  const camera = move?.camera ?? fitCamera(points, MIN_CAMERA_RADIUS_M);
+  const camera = move?.camera ?? fitResults(results, location);
   const hasPanned = move?.cause === 'gesture';
 
   const groups = groupByPin(results, (2 * camera.radiusM) / mapSizePx);
@@ -65,14 +72,14 @@ export function ResultMap({
   function buildPriceMarker(group: PinGroup): MapMarker {
     const { caregiverId, pin } = group[0].caregiver;
     const isSelected = group === selectedGroup;
-    const shownResult = isSelected && selectedResult ? selectedResult : group[0];
-    const pinText = text.pinText(shownResult.totalCents, group.length - 1);
+    const { caregiver, totalCents } = isSelected && selectedResult ? selectedResult : group[0];
+    const otherCount = group.length - 1;
     return {
       ...pin,
       id: caregiverId,
       kind: 'price',
-      text: pinText,
-      label: text.pinLabel(shownResult.caregiver.displayName, pinText),
+      text: text.pinText(totalCents, otherCount),
+      label: text.pinLabel(caregiver.displayName, totalCents, otherCount),
       isSelected,
       onPress() {
         setSelectedId(caregiverId);
