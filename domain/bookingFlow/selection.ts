@@ -45,8 +45,6 @@ interface SingleDaySelection {
 /** The state of the date picker: a schedule that may still lack its days. */
 export type ScheduleSelection = BoardingSelection | SingleDaySelection;
 
-export type IsDayOpen = (day: Day) => boolean;
-
 export const DEFAULT_SELECTIONS: Record<Service, ScheduleSelection> = {
   boarding: {
     service: 'boarding',
@@ -112,7 +110,7 @@ export function toSelection(schedule: Schedule): ScheduleSelection {
 export function selectDay(
   selection: ScheduleSelection,
   day: Day,
-  isDayOpen: IsDayOpen,
+  isDayOpen: (day: Day) => boolean,
   now: Instant,
 ): ScheduleSelection {
   const { service, startDay } = selection;

@@ -7,8 +7,6 @@ import { useActionMutation } from '../useActionMutation';
 import { useToast } from '../useToast';
 import { useZodForm } from '../useZodForm';
 
-export type ReviewForm = ReturnType<typeof useReviewForm>;
-
 /** `stars` is 0 until the user picks one. */
 export function useReviewForm(bookingId: string) {
   const queryClient = useQueryClient();

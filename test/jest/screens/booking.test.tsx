@@ -1,5 +1,6 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 
 import { AppError } from '../../../domain/errors';
 import { DAY_MS } from '../../../domain/time';
@@ -12,6 +13,8 @@ import { ReviewScreen } from '../../../src/screens/review/containers/ReviewScree
 import { backend } from '../backend';
 import { buildBooking, buildCareCard, TEST_CAREGIVER_USER, TEST_DOG } from '../builders';
 import { renderInApp } from '../render';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 
 const CARE_CARD = buildCareCard();
 
@@ -57,6 +60,14 @@ describe('BookingScreen', () => {
   test('says that an unknown booking was not found', async () => {
     await renderInApp(<BookingScreen route={{ params: { bookingId: 'unknown' } }} />);
     expect(await screen.findByText('No encontramos esta reserva')).toBeOnTheScreen();
+  });
+
+  test('support opens WhatsApp with the booking ID', async () => {
+    await renderScreen(BookingScreen, { status: 'paid' });
+    await pressControl('Soporte por WhatsApp');
+    expect(openURL).toHaveBeenCalledWith(
+      expect.stringMatching(`^https://wa.me/.+${CARE_CARD.bookingId}`),
+    );
   });
 
   test('a caregiver declines with a reason', async () => {

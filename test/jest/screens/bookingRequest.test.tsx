@@ -84,6 +84,24 @@ describe('BookingSummaryScreen', () => {
     expect(await screen.findByText('Platiquen antes de reservar')).toBeOnTheScreen();
   });
 
+  test('a double tap sends one bookingId', async () => {
+    const sendRequest = jest.fn().mockRejectedValue(new AppError('unreachable'));
+    backend.actions['bookings.request'] = sendRequest;
+    await renderWithDraft(summary);
+    const button = await screen.findByRole('button', {
+      name: 'Confirmar solicitud',
+      disabled: false,
+    });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await screen.findByText(/No pudimos comunicarnos/);
+    expect(new Set(sendRequest.mock.calls.map(([input]) => input.bookingId)).size).toBe(1);
+  });
+
   test('a retry sends the same bookingId', async () => {
     const sendRequest = jest.fn().mockRejectedValue(new AppError('unreachable'));
     backend.actions['bookings.request'] = sendRequest;

@@ -21,7 +21,7 @@ export function SecondaryActions({ booking, party, now }: BookingViewProps) {
 
   return (
     <View className="gap-3">
-      {/* While a review is open, it takes this action's position in the footer. */}
+      {/* The footer shows the review action instead of bookAgain until the review is sent. */}
       {isOwner && canReviewBooking(booking, party, now) && (
         <Button
           variant="secondary"
