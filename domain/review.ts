@@ -17,6 +17,12 @@ export interface Review {
   createdAt: Instant;
 }
 
+/** What any user may read. Support identifies a caller by a booking's id, so that stays out. */
+export type PublicReview = Pick<
+  Review,
+  'id' | 'service' | 'authorName' | 'stars' | 'comment' | 'createdAt'
+>;
+
 export interface Rating {
   ratingAvg: number;
   ratingCount: number;
