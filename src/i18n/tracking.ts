@@ -31,7 +31,7 @@ export const trackingText = {
   },
   strip: {
     background: 'Compartiendo la ruta del paseo',
-    foreground: 'Compartiendo tu ubicación con la app abierta',
+    foreground: 'Compartiendo tu ubicación',
     unavailable: 'Tu ubicación no se está compartiendo',
   } satisfies Record<TrackingMode, string>,
   link: {

@@ -12,9 +12,8 @@ function buildGeolocation(elapsedMs) {
   return { latitude: lat, longitude: lng, accuracy: accuracyM };
 }
 
-// Chromium treats a page that was reloaded offline as remote, and asks before it calls loopback.
 const WALKER_OPTIONS = {
-  permissions: ['geolocation', 'local-network-access'],
+  permissions: ['geolocation'],
   geolocation: buildGeolocation(0),
 };
 
