@@ -5,8 +5,10 @@ import {
   type adminBookingActions,
 } from '../../../domain/contract/adminBookings';
 import { AppError } from '../../../domain/errors';
+import { findParty, type PartyIds } from '../../../domain/party';
 import { getRefundableCents } from '../../../domain/refunds';
 import { hasAppliedTransition } from '../../../domain/transitions';
+import type { User } from '../../../domain/user';
 import { applyTransition } from '../bookings/applyTransition';
 import { runBookingCommand } from '../bookings/commands';
 import { closeIncident } from '../bookings/incidents';
@@ -24,6 +26,11 @@ import { writeAuditEntry, type AuditedChange } from './auditLog';
 
 function auditChange(unit: UnitOfWork, change: AuditedChange): void {
   unit.deferWrite(() => writeAuditEntry(unit.context, unit.transaction, change));
+}
+
+/** Operators are users too, and must not refund themselves or close a report about themselves. */
+function assertNotParty(operator: User, partyIds: PartyIds): void {
+  if (findParty(partyIds, operator.id)) throw new AppError('selfDecision');
 }
 
 const countBookings: Handler<'admin.countBookings'> = async ({ db }) => {
@@ -51,6 +58,7 @@ async function isRepeatedCancellation(
 
 const cancelAsOperator: Handler<'admin.cancelBooking'> = async (context, input, operator) =>
   runBookingCommand(context, await readBooking(context, input.bookingId), async (unit, booking) => {
+    assertNotParty(operator, booking);
     if (await isRepeatedCancellation(unit, booking, input)) return;
 
     const { reason } = input;
@@ -63,6 +71,7 @@ const cancelAsOperator: Handler<'admin.cancelBooking'> = async (context, input, 
 
 const refundAsOperator: Handler<'admin.refundBooking'> = async (context, input, operator) =>
   runBookingCommand(context, await readBooking(context, input.bookingId), async (unit, booking) => {
+    assertNotParty(operator, booking);
     const { refundId, amountCents, reason } = input;
     const payment = await loadCapturedPayment(unit, booking);
     const existing = payment.refunds.find(({ id }) => id === buildRefundId(payment, refundId));
@@ -79,6 +88,7 @@ const resolveIncident: Handler<'admin.closeIncident'> = (context, input, operato
     const { incidentId, resolution } = input;
     const incident = await loadDocument(unit, 'incidents', incidentId);
     if (!incident) throw new AppError('notFound');
+    assertNotParty(operator, incident);
     if (incident.resolution === resolution) return;
     if (incident.status === 'closed') throw new AppError('incidentAlreadyClosed');
     if (incident.kind === 'refundOwed') throw new AppError('refundStillOwed');

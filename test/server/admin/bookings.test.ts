@@ -118,6 +118,31 @@ test('an operator whose role was just revoked is refused', async () => {
   expect(outcomes).toEqual(Array(4).fill('forbidden'));
 });
 
+test.each(['owner', 'caregiver'])(
+  'an operator decides nothing on a booking in which they are the %s',
+  async (party) => {
+    const scenario = await createOperatorScenario();
+    const { context, owner, bookingId, readCollection } = scenario;
+    await owner.call('bookings.reportProblem', { bookingId, kind: 'cage', description: '' });
+    const [incident] = await readCollection('incidents');
+    const user = scenario[party];
+    await setOperatorRole(context, user.id, true);
+
+    const outcomes = await collectOutcomes([
+      user.call('admin.cancelBooking', { bookingId, reason, refundCents: 0 }),
+      user.call('admin.refundBooking', {
+        bookingId,
+        reason,
+        refundId: randomUUID(),
+        amountCents: 1,
+      }),
+      user.call('admin.closeIncident', { incidentId: incident.id, resolution: reason }),
+    ]);
+
+    expect(outcomes).toEqual(Array(3).fill('selfDecision'));
+  },
+);
+
 test('bookings are counted by status', async () => {
   const { operator } = await createOperatorScenario();
 
