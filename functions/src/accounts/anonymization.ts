@@ -74,6 +74,7 @@ export async function anonymizeSharedRecords(db: Firestore, userId: string): Pro
   await Promise.all([
     anonymizeBookings(db, userId),
     anonymizeIncidents(db, userId),
+    eraseAuditReasons(db, userId),
     updateQueryResults(reviews.where('authorId', '==', userId), {
       authorName: displayName,
       comment: null,
