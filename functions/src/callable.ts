@@ -1,4 +1,9 @@
-import { HttpsError, onCall, type FunctionsErrorCode } from 'firebase-functions/https';
+import {
+  HttpsError,
+  onCall,
+  type CallableOptions,
+  type FunctionsErrorCode,
+} from 'firebase-functions/https';
 
 import { AppError, type ErrorCode } from '../../domain/errors';
 import type { ServerContext } from './core/context';
@@ -12,8 +17,8 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   notFound: 'not-found',
 };
 
-export function createCallable(getContext: () => ServerContext) {
-  return onCall(async (request) => {
+export function createCallable(getContext: () => ServerContext, options: CallableOptions = {}) {
+  return onCall(options, async (request) => {
     const context = getContext();
     try {
       const output = await dispatchAction(context, request.data, request.auth?.uid ?? null);

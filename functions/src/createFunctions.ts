@@ -9,6 +9,9 @@ import { createChatTriggers } from './chat/triggers';
 import { createServerContext, type ServerAdapters, type ServerContext } from './core/context';
 import { runSweeps } from './sweeps';
 
+// The gazetteer of a city data pack alone nearly fills the default of 256 MiB.
+const IN_MEMORY_INDEX_OPTIONS = { memory: '1GiB' } as const;
+
 /** Defers `createAdapters` to the first invocation, because secrets are unreadable before it. */
 export function createContextProvider(createAdapters: () => ServerAdapters): () => ServerContext {
   const app = initializeApp();
@@ -22,9 +25,9 @@ export function createFunctions(getContext: () => ServerContext, options: Global
 
   return {
     accounts: createCallable(getContext),
-    places: createCallable(getContext),
+    places: createCallable(getContext, IN_MEMORY_INDEX_OPTIONS),
     caregivers: createCallable(getContext),
-    search: createCallable(getContext),
+    search: createCallable(getContext, IN_MEMORY_INDEX_OPTIONS),
     bookings: createCallable(getContext),
     chat: createCallable(getContext),
     tracking: createCallable(getContext),

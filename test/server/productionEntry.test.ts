@@ -36,6 +36,10 @@ test('exports a callable for every action', () => {
   expect(Object.keys(productionFunctions)).toEqual(expect.arrayContaining(callableNames));
 });
 
+test.each(['places', 'search'])('gives %s the memory that its index needs', (callableName) => {
+  expect(productionFunctions[callableName].__endpoint.availableMemoryMb).toBe(1024);
+});
+
 test('reports every vendor feature as unavailable', async () => {
   expect(await callProduction('accounts.getCapabilities', {})).toEqual({
     email: false,
