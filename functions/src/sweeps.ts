@@ -12,13 +12,15 @@ export const SWEEPS: Record<string, Sweep> = {
   ...trackingSweeps,
 };
 
-/** Runs every sweep in order. One that fails is logged and the rest continue. */
+/** Runs the sweeps concurrently, so that one that fails or waits on a vendor delays no other. */
 export async function runSweeps(context: ServerContext): Promise<void> {
-  for (const [name, runSweep] of Object.entries(SWEEPS)) {
-    try {
-      await runSweep(context);
-    } catch (error) {
-      logger.error(`Sweep failed for name=${name}`, error);
-    }
-  }
+  await Promise.all(
+    Object.entries(SWEEPS).map(async ([name, runSweep]) => {
+      try {
+        await runSweep(context);
+      } catch (error) {
+        logger.error(`Sweep failed for name=${name}`, error);
+      }
+    }),
+  );
 }
