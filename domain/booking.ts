@@ -5,7 +5,7 @@ import type { Party, PartyIds, PublicIdentity } from './party';
 import type { Address, Area } from './place';
 import type { Price } from './price';
 import type { Rating } from './review';
-import type { Schedule } from './schedule';
+import { isStay, type Schedule } from './schedule';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from './time';
 
 export const BOOKING_STATUSES = [
@@ -99,6 +99,11 @@ export interface CareCard {
 
 export function buildBookingReference(bookingId: string): string {
   return `AP-${bookingId.slice(0, 8).toUpperCase()}`;
+}
+
+/** Returns the user whose home the care takes place at, or a walk starts from. */
+export function getResidentId(booking: Booking): string {
+  return isStay(booking.service) ? booking.caregiverId : booking.ownerId;
 }
 
 /** Returns when the booking entered `status`, or null if it never did. */

@@ -1,4 +1,10 @@
-import { findEventTime, type Actor, type Booking, type BookingStatus } from './booking';
+import {
+  findEventTime,
+  OPEN_STATUSES,
+  type Actor,
+  type Booking,
+  type BookingStatus,
+} from './booking';
 import { HOUR_MS, type Instant } from './time';
 
 const RESPONSE_TIMEOUT_MS = 24 * HOUR_MS;
@@ -163,4 +169,8 @@ export function findTimeout(
 export function getEffectiveStatus(booking: BookingState, now: Instant): BookingStatus {
   const timeout = findTimeout(booking);
   return timeout && now >= timeout.dueAt ? TRANSITIONS[timeout.name].to : booking.status;
+}
+
+export function isBookingOpen(booking: BookingState, now: Instant): boolean {
+  return OPEN_STATUSES.includes(getEffectiveStatus(booking, now));
 }

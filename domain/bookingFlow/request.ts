@@ -1,7 +1,7 @@
-import { OPEN_STATUSES, type Booking } from '../booking';
+import type { Booking } from '../booking';
 import type { Schedule } from '../schedule';
 import type { Instant } from '../time';
-import { getEffectiveStatus } from '../transitions';
+import { isBookingOpen } from '../transitions';
 
 export interface BookingRequest extends Schedule {
   caregiverId: string;
@@ -22,7 +22,6 @@ export function findDuplicateBooking(
 ): Booking | undefined {
   return bookings.find(
     (booking) =>
-      buildRequestKey(booking) === buildRequestKey(request) &&
-      OPEN_STATUSES.includes(getEffectiveStatus(booking, now)),
+      buildRequestKey(booking) === buildRequestKey(request) && isBookingOpen(booking, now),
   );
 }

@@ -1,8 +1,7 @@
 import type { DocumentData, Firestore, Query, UpdateData } from 'firebase-admin/firestore';
 
-import type { Booking, CareArea } from '../../../domain/booking';
+import { getResidentId, type Booking, type CareArea } from '../../../domain/booking';
 import { EMPTY_RATING } from '../../../domain/review';
-import { isStay } from '../../../domain/schedule';
 import { DELETED_IDENTITY } from '../../../domain/user';
 import { getCollection, readPages } from '../core/firestore';
 
@@ -29,10 +28,9 @@ function anonymizeArea({ borough, pin }: CareArea): CareArea {
 }
 
 function buildBookingChanges(booking: Booking, userId: string): Partial<Booking> {
-  const residentId = isStay(booking.service) ? booking.caregiverId : booking.ownerId;
   const changes = {
     events: booking.events.map((event) => ({ ...event, reason: null })),
-    ...(residentId === userId && { area: anonymizeArea(booking.area) }),
+    ...(getResidentId(booking) === userId && { area: anonymizeArea(booking.area) }),
   };
   if (userId === booking.caregiverId) return { ...changes, caregiver: DELETED_IDENTITY };
 

@@ -1,7 +1,11 @@
-import { POST_SERVICE_ACCESS_MS, type Booking, type CareCardDog } from '../../../domain/booking';
+import {
+  getResidentId,
+  POST_SERVICE_ACCESS_MS,
+  type Booking,
+  type CareCardDog,
+} from '../../../domain/booking';
 import type { Dog } from '../../../domain/dog';
 import type { Address } from '../../../domain/place';
-import { isStay } from '../../../domain/schedule';
 import type { Instant } from '../../../domain/time';
 import { getHomeAddress } from '../../../domain/user';
 import type { ServerContext } from '../core/context';
@@ -20,8 +24,7 @@ function toCareCardDog({ ownerId, archived, ...dog }: Dog, isPaid: boolean): Car
 }
 
 async function loadCareAddress(unit: UnitOfWork, booking: Booking): Promise<Address> {
-  const residentId = isStay(booking.service) ? booking.caregiverId : booking.ownerId;
-  return getHomeAddress(await loadRequiredDocument(unit, 'users', residentId));
+  return getHomeAddress(await loadRequiredDocument(unit, 'users', getResidentId(booking)));
 }
 
 async function saveCareCard(unit: UnitOfWork, booking: Booking): Promise<void> {

@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 
 import {
   buildBookingReference,
-  OPEN_STATUSES,
   UNPAID_STATUSES,
   type Booking,
   type Quote,
@@ -11,7 +10,7 @@ import type { ParsedInput } from '../../../domain/contract';
 import { AppError } from '../../../domain/errors';
 import { LIMITS } from '../../../domain/limits';
 import type { Instant } from '../../../domain/time';
-import { getEffectiveStatus } from '../../../domain/transitions';
+import { isBookingOpen } from '../../../domain/transitions';
 import { toPublicIdentity, type User } from '../../../domain/user';
 import { getCollection, readQuery } from '../core/firestore';
 import type { Handler } from '../core/handlers';
@@ -62,7 +61,7 @@ async function assertOpenRequestLimit(unit: UnitOfWork, ownerId: string): Promis
 
 async function assertDogsAvailable(unit: UnitOfWork, booking: Booking): Promise<void> {
   const overlappingBookings = (await loadOverlappingBookings(unit, booking)).filter((other) =>
-    OPEN_STATUSES.includes(getEffectiveStatus(other, unit.now)),
+    isBookingOpen(other, unit.now),
   );
   for (const dog of booking.dogs) {
     const dogBookings = overlappingBookings.filter((other) => other.dogIds.includes(dog.id));
