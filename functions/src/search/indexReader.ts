@@ -4,7 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import type { SearchCard } from '../../../domain/search/card';
 import { decodeCard } from '../../../domain/search/cardCodec';
 import type { ServerContext } from '../core/context';
-import { calculateFillRatio, getShardCollection, queryCurrentShards } from './shards';
+import { calculateFillRatio, getShardCollection, listShardIds } from './shards';
 
 const ALARM_FILL_RATIO = 0.7;
 
@@ -22,6 +22,12 @@ function getShardCache(context: ServerContext): ShardCache {
   const cache: ShardCache = shardCaches.get(context) ?? new Map();
   shardCaches.set(context, cache);
   return cache;
+}
+
+/** Reads by id, which needs no query. The field mask leaves out the cards. */
+function listShards(db: Firestore) {
+  const shardRefs = listShardIds().map((shardId) => getShardCollection(db).doc(shardId));
+  return db.getAll(...shardRefs, { fieldMask: ['layout'] });
 }
 
 async function readShardCards(db: Firestore, shardId: string): Promise<SearchCard[]> {
@@ -42,14 +48,17 @@ async function readShardCards(db: Firestore, shardId: string): Promise<SearchCar
 
 /**
  * Returns every card, including all changes committed before the call. It lists the shards without
- * their fields, and reads again only those whose `updateTime` differs from the cached one.
+ * their cards, and reads again only those whose `updateTime` differs from the cached one.
  */
 export async function readSearchCards(context: ServerContext): Promise<SearchCard[]> {
   const cache = getShardCache(context);
-  const listing = await queryCurrentShards(context.db).select().get();
+  const listing = await listShards(context.db);
 
   const cardsByShard = await Promise.all(
-    listing.docs.map(({ id: shardId, updateTime }) => {
+    listing.map(({ id: shardId, updateTime }) => {
+      // A shard does not exist until its first card is written.
+      if (!updateTime) return [];
+
       const cachedShard = cache.get(shardId);
       if (cachedShard?.updateTime.isEqual(updateTime)) return cachedShard.cards;
 

@@ -28,9 +28,17 @@ export function getLayout(): string {
   return `v${CARD_FORMAT_VERSION}x${getShardCount()}`;
 }
 
+function buildShardId(shardIndex: number): string {
+  return `${getLayout()}-${shardIndex}`;
+}
+
+export function listShardIds(): string[] {
+  return Array.from({ length: getShardCount() }, (_, index) => buildShardId(index));
+}
+
 export function getShardId(caregiverId: string): string {
   const hash = createHash('sha256').update(caregiverId).digest().readUInt32BE();
-  return `${getLayout()}-${hash % getShardCount()}`;
+  return buildShardId(hash % getShardCount());
 }
 
 export function getShardCollection(db: Firestore) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
@@ -42,7 +43,7 @@ describe('reads', () => {
   test('a failed read of a shard is not cached', async () => {
     const { server } = await createWarmSearch();
     const coldContext = { ...server.context };
-    vi.spyOn(server.db, 'getAll').mockRejectedValueOnce(new Error('Unavailable'));
+    vi.spyOn(DocumentReference.prototype, 'get').mockRejectedValueOnce(new Error('Unavailable'));
 
     await expect(readSearchCards(coldContext)).rejects.toThrow('Unavailable');
     expect(await readSearchCards(coldContext)).toHaveLength(1);
