@@ -78,6 +78,8 @@ export function findSupports(
     options.push({ match, area, score: match.score * proximity - EXTRA_NAME_COST });
   }
 
+  if (options.length === 0) return [];
+
   // A street on a border is filed under one side, so its neighborhood vouches for the other.
   const supports = selectDisjoint(options, usedSpans);
   const adjacentBorough = otherBoroughs.find((borough) =>

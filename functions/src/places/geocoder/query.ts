@@ -12,6 +12,8 @@ const STATE_OR_COUNTRY_PATTERN =
 // Apartment, floor, block and lot, with their values, and "sin número".
 const UNIT_PATTERN =
   /\b(?:(?<!circuito |cto\.? )interior|int|departamento|depto|dpto|depa?|piso|edificio|edif|local|manzana|mza?|lote|lte?)(?:[ .#-]*[a-z]?-?\d+(?:-?[a-z])?|[ .-]+[a-z])\b|\b[ml][.-]\d+|\bs\/n\b|\bsin numero\b/g;
+// Only its period tells `Del.` from the word `del`.
+const BOROUGH_ABBREVIATION_PATTERN = /\bdel\./g;
 const POSTAL_CODE_PATTERN = /(?:\bc\.? ?p|\bcodigo postal)[ .:]*(\d{4,5})\b|\b(\d{5})\b/g;
 const NUMBER_SIGN_PATTERN = /(?:\b(?:numero|num|nro|no|n)|#)[^a-z0-9,]*(?=\d)/g;
 const STREET_SEPARATOR_PATTERN = / (?:y|con) (?=[a-z])|&|\/|(?<=[a-z]{2}) ?- ?(?=[a-z]{2})/g;
@@ -66,7 +68,7 @@ export function parseQuery(text: string): Query {
     .replace(CITY_PATTERN, ',')
     .replace(STATE_OR_COUNTRY_PATTERN, ',')
     .replace(UNIT_PATTERN, ',')
-    .replace(/\bdel\./g, 'delegacion ')
+    .replace(BOROUGH_ABBREVIATION_PATTERN, 'delegacion ')
     .replace(POSTAL_CODE_PATTERN, (_, labeled, bare) => `,${(labeled ?? bare).padStart(5, '0')},`)
     .replace(NUMBER_SIGN_PATTERN, ` ${NUMBER_SIGN} `)
     .replace(STREET_SEPARATOR_PATTERN, ' esquina ')
@@ -97,20 +99,16 @@ export function containsSpan(outer: Span, inner: Span): boolean {
   return outer.start <= inner.start && inner.end <= outer.end;
 }
 
+function continuesPhrase(tokens: readonly Token[], index: number): boolean {
+  const token = tokens[index];
+  if (token?.type !== 'word' || token.startsClause || token.hint) return false;
+  return tokens[index - 1]?.type === 'word';
+}
+
 /** Extends `span` to the words around it, as far as a comma, a number or a hint. */
 export function extendToPhrase(tokens: readonly Token[], span: Span): Span {
-  const continuesPhrase = (index: number) => {
-    const token = tokens[index];
-    return (
-      token?.type === 'word' &&
-      !token.startsClause &&
-      !token.hint &&
-      tokens[index - 1]?.type === 'word'
-    );
-  };
-
   let { start, end } = span;
-  while (continuesPhrase(start)) start -= 1;
-  while (continuesPhrase(end)) end += 1;
+  while (continuesPhrase(tokens, start)) start -= 1;
+  while (continuesPhrase(tokens, end)) end += 1;
   return { start, end };
 }
