@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { MAX_STARS, type Review } from '../../../domain/review';
+import { MAX_STARS, type PublicReview } from '../../../domain/review';
 import { toDay } from '../../../domain/time';
 import { caregiverProfileText } from '../../i18n/caregiverProfile';
 import { commonText } from '../../i18n/common';
@@ -9,7 +9,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 
-export function ReviewCard({ review }: { review: Review }) {
+export function ReviewCard({ review }: { review: PublicReview }) {
   return (
     <Card className="gap-2">
       <View className="flex-row gap-3">
