@@ -82,7 +82,7 @@ export async function createSharedHistory(server) {
   const refund = { refundId: randomUUID(), amountCents: 50_00, reason: FREE_TEXT };
   await operator.call('admin.refundBooking', { bookingId, ...refund });
   await closeOpenIncidents(server);
-  const suspension = { caregiverId: caregiver.id, reason: FREE_TEXT };
+  const suspension = { caregiverId: caregiver.id, reason: 'Bartolomé Quiroga usa jaulas' };
   await operator.call('admin.suspendCaregiver', suspension);
   await operator.call('admin.reinstateCaregiver', suspension);
 
