@@ -70,7 +70,6 @@ export const incidentText = {
   reportedBy: (role: string) => `Lo reportó ${role.toLowerCase()}`,
   automatic: 'Aviso automático',
   closedAt: (dateTime: string) => `Cerrado el ${dateTime}`,
-  resolutionErased: 'La resolución se borró al eliminarse una de las cuentas.',
   booking: (reference: string) => `Reserva ${reference}`,
   bookingHint: 'Historial, pagos y reembolsos',
   close: 'Cerrar caso',

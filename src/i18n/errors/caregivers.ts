@@ -9,7 +9,7 @@ export const caregiverErrors: ErrorMessages<CaregiverErrorCode> = {
   identityPhotosMissing: 'Agrega tu identificación y tu selfie antes de enviar.',
   submissionChanged: 'La solicitud cambió mientras la revisabas. Revísala de nuevo.',
   submissionDecided: 'Alguien más ya resolvió esta solicitud.',
-  selfDecision: 'Otra persona del equipo debe decidir sobre tu propio perfil.',
+  selfDecision: 'Esto te involucra, así que debe decidirlo otra persona del equipo.',
   dayOutOfRange: 'Solo puedes marcar fechas desde hoy y hasta dentro de dos años.',
   dayBooked: 'No puedes cerrar un día en el que ya tienes una reserva.',
 };

@@ -8,7 +8,7 @@ import { contactText, incidentText as text } from '../../../i18n/admin';
 import { formatDateTime } from '../../../i18n/format';
 
 export function IncidentCard({ incident }: { incident: Incident }) {
-  const { kind, status, reporterId, description, resolution, createdAt, closedAt } = incident;
+  const { kind, status, reporterId, description, createdAt, closedAt } = incident;
   const reporter = reporterId && findParty(incident, reporterId);
   const origin = reporter ? text.reportedBy(contactText.roles[reporter]) : text.automatic;
 
@@ -25,11 +25,7 @@ export function IncidentCard({ incident }: { incident: Incident }) {
       {closedAt === null ? (
         <Notice tone="neutral" icon="bulb" title={text.guidanceTitle} text={text.guidance[kind]} />
       ) : (
-        <Notice
-          icon="checkmark-circle"
-          title={text.closedAt(formatDateTime(closedAt))}
-          text={resolution ?? text.resolutionErased}
-        />
+        <Notice icon="checkmark-circle" text={text.closedAt(formatDateTime(closedAt))} />
       )}
     </Card>
   );

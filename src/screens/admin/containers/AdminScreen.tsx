@@ -54,7 +54,6 @@ export function AdminScreen({ route }: StaticScreenProps<{ section?: AdminSectio
     <Page wide title={commonText.tabs.Admin} subtitle={adminText.sections[currentSection]}>
       <View className={isWide ? 'flex-row gap-8' : 'gap-4'}>
         <PillScroller>
-          {' '}
           <View
             role="radiogroup"
             aria-label={adminText.sectionsLabel}
