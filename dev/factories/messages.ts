@@ -6,8 +6,8 @@ import type { Message, MessageContent } from '../../domain/chat/message';
 import { buildThreadId } from '../../domain/chat/thread';
 import { getOtherParty, type Party } from '../../domain/party';
 import type { Instant } from '../../domain/time';
-import { getDocumentRef, readDocument } from '../../functions/src/core/firestore';
 import { recordMessage } from '../../functions/src/chat/recordMessage';
+import { getDocumentRef, readDocument } from '../../functions/src/core/firestore';
 import type { LocalServer } from '../server/localServer';
 import type { UserClient } from './users';
 

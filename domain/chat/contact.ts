@@ -5,7 +5,7 @@ import type { Thread } from './thread';
 
 export type SendRefusal = 'blocked' | 'caregiverInactive' | 'awaitingReply';
 
-export interface ContactState {
+interface ContactState {
   /** Null if the pair has no thread yet. */
   thread: Thread | null;
   sender: Party;

@@ -1,7 +1,7 @@
 import type { Message } from './message';
 
 export const REPORT_REASONS = ['outsidePayment', 'harassment', 'spam', 'other'] as const;
-export type ReportReason = (typeof REPORT_REASONS)[number];
+type ReportReason = (typeof REPORT_REASONS)[number];
 
 /** The reporter chooses from these labels, and the server quotes the choice to the operator. */
 export const REPORT_REASON_LABELS: Record<ReportReason, string> = {

@@ -14,9 +14,6 @@ import { getDevState } from './support/devTools';
 import { expect, signInAs, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
 
-// A page reloaded after `goOffline` needs this permission to reach the emulators.
-const RELOAD_OPTIONS = { permissions: ['local-network-access'] };
-
 test('acceptance 11: a message sent offline shows as queued, then sends when the connection returns', async ({
   server,
   openApp,
@@ -77,7 +74,7 @@ test('text, photo and text queued in a new thread survive a reload and arrive in
   openApp,
 }) => {
   const { owner, threadId } = await createChatPair(server);
-  const page = await openApp(owner, `/chat/${threadId}`, RELOAD_OPTIONS);
+  const page = await openApp(owner, `/chat/${threadId}`);
   await expect(page.getByRole('heading', { name: 'Mariana O.' })).toBeVisible();
 
   await goOffline(page);
@@ -102,7 +99,7 @@ test('text, photo and text queued in a new thread survive a reload and arrive in
 
 test('a lost acknowledgement gives one bubble', async ({ server, openApp }) => {
   const { owner, threadId } = await createChatPair(server);
-  const page = await openApp(owner, `/chat/${threadId}`, RELOAD_OPTIONS);
+  const page = await openApp(owner, `/chat/${threadId}`);
   await expect(getComposer(page)).toBeVisible();
   await goOffline(page);
   await sendText(page, 'Solo una vez');

@@ -19,7 +19,8 @@ const INSERT_BATCH_SIZE = 500;
 
 /** Creates an owner and an approved caregiver who have no thread yet. */
 export async function createChatPair(server: LocalServer) {
-  const [owner, caregiver] = await Promise.all([createOwner(server), createCaregiver(server)]);
+  const owner = await createOwner(server);
+  const caregiver = await createCaregiver(server);
   return { owner, caregiver, threadId: getPairThreadId({ owner, caregiver }) };
 }
 

@@ -2,7 +2,7 @@ import { parseThreadId } from '../../../domain/chat/thread';
 import { AppError } from '../../../domain/errors';
 import { findParty, type Party, type PartyIds } from '../../../domain/party';
 
-export interface Membership extends PartyIds {
+interface Membership extends PartyIds {
   party: Party;
 }
 

@@ -62,7 +62,7 @@ export function MessageList(props: MessageListProps) {
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
     setIsAtEnd(distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD);
 
-    // `onStartReached` would also load a second page when the thread opens at an early unread message.
+    // `onStartReached` would also fire when the thread opens at an early unread message.
     const isNearStart = contentOffset.y < layoutMeasurement.height * LOAD_OLDER_THRESHOLD;
     if (isNearStart && contentOffset.y < previousOffset.current) onScrollNearStart();
     previousOffset.current = contentOffset.y;
