@@ -64,7 +64,7 @@ export function ThreadComposer({
           value={composer.text}
           onChangeText={composer.changeText}
           onEnter={composer.sendContent}
-          className="ml-1 mr-2 max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border border-field-border bg-page px-4 py-2.5 font-regular text-[16px] text-primary"
+          className="ml-1 mr-2 max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border border-field-border bg-page px-4 py-2.5 font-regular text-[16px] text-primary placeholder-shown:text-primary"
         />
         <IconButton
           variant="filled"
