@@ -63,7 +63,7 @@ test('an operator is offered no decision on their own submission', async () => {
 
   await renderInApp(<AdminVerificationScreen route={route} />, { user: TEST_CAREGIVER_USER });
 
-  expect(await screen.findByText(/Otra persona del equipo/)).toBeTruthy();
+  expect(await screen.findByText(/otra persona del equipo/)).toBeTruthy();
   expect(screen.queryByText('Aprobar')).toBeNull();
 });
 
