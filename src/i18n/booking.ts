@@ -1,4 +1,5 @@
 import type { NextAction } from '../../domain/bookingFlow/nextAction';
+import { formatCount } from './format';
 
 export const bookingText = {
   title: 'Reserva',
@@ -81,4 +82,8 @@ export const bookingListText = {
     },
   },
   emptyActions: { owner: 'Buscar cuidado', caregiver: 'Abrir mi calendario' },
+  otherRole: {
+    owner: (count: number) => `Ver ${formatCount(count, 'reserva')} de tus perros`,
+    caregiver: (count: number) => `Ver ${formatCount(count, 'reserva')} de perros que cuidas`,
+  },
 };

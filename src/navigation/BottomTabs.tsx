@@ -43,7 +43,8 @@ export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
               onPress={() => navigation.navigate(name, route.params)}
               className="min-h-14 min-w-11 flex-auto items-center justify-center gap-0.5 py-1.5"
             >
-              <View>
+              {/* In a column, Yoga would limit the badge to the icon's width and truncate two digits. */}
+              <View className="flex-row">
                 <Icon
                   name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
                   size={23}

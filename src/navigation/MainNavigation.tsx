@@ -21,7 +21,6 @@ import { SessionServices } from './SessionServices';
 import { useContainerProps } from './useContainerProps';
 
 const MainStack = createNativeStackNavigator({
-  // Also puts the tabs under a screen that a link opens, so that Back always has somewhere to go.
   initialRouteName: 'Tabs',
   screenOptions: { headerShown: false },
   layout: ({ children }) => <SessionServices>{children}</SessionServices>,
@@ -58,6 +57,10 @@ function buildInitialState() {
 export function MainNavigation() {
   const [initialState] = useState(buildInitialState);
   return (
-    <Navigation {...useContainerProps()} initialState={initialState} onReady={clearLaunchPath} />
+    <Navigation
+      {...useContainerProps('Tabs')}
+      initialState={initialState}
+      onReady={clearLaunchPath}
+    />
   );
 }

@@ -1,12 +1,11 @@
-// Reads the launch link before this navigator replaces the browser's URL.
-import './launchPath';
-
 import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 
 import { signInText } from '../i18n/signIn';
 import { SignInCodeScreen } from '../screens/sign-in-code/containers/SignInCodeScreen';
 import { WelcomeScreen } from '../screens/welcome/containers/WelcomeScreen';
+import { subscribeToLaunchLinks } from './launchPath';
 import { useContainerProps } from './useContainerProps';
 
 const Navigation = createStaticNavigation(
@@ -28,12 +27,6 @@ const Navigation = createStaticNavigation(
 );
 
 export function SignedOutNavigation() {
-  const { linking, ...containerProps } = useContainerProps();
-  return (
-    <Navigation
-      {...containerProps}
-      // Keeps Welcome under the code screen after a reload, so that Back works.
-      linking={{ ...linking, config: { initialRouteName: 'Welcome' } }}
-    />
-  );
+  useEffect(() => subscribeToLaunchLinks(), []);
+  return <Navigation {...useContainerProps('Welcome')} />;
 }

@@ -9,17 +9,20 @@ function formatDocumentTitle(options?: { title?: string }): string {
   return options?.title ? `${options.title} · ${commonText.appName}` : commonText.appName;
 }
 
-/** The theme, deep links and page titles of a navigation container. */
-export function useContainerProps() {
+/**
+ * The theme, deep links and page titles of a navigation container. `initialRouteName` goes under a
+ * screen that a link opens, so that Back always has somewhere to go.
+ */
+export function useContainerProps(initialRouteName?: string) {
   const baseTheme = useContext(ColorSchemeContext) === 'dark' ? DarkTheme : DefaultTheme;
   const { page } = usePalette();
 
   return useMemo(
     () => ({
       theme: { ...baseTheme, colors: { ...baseTheme.colors, background: page } },
-      linking: { enabled: true, prefixes: [Linking.createURL('/')] },
+      linking: { enabled: true, prefixes: [Linking.createURL('/')], config: { initialRouteName } },
       documentTitle: { formatter: formatDocumentTitle },
     }),
-    [baseTheme, page],
+    [baseTheme, page, initialRouteName],
   );
 }

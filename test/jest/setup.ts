@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { beforeEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { DEV_MEDIA_URL_PREFIX } from '../../dev/environment';
 import { setConfiguration } from '../../src/services/configuration';
@@ -32,6 +33,7 @@ jest.mock('../../src/services/listeners', () => jest.requireActual('./backend').
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
+  AppState.currentState = 'active';
   resetBackend();
   await AsyncStorage.clear();
   setConfiguration({

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import {
@@ -10,6 +9,7 @@ import type { PublicCaregiver } from '../../../domain/contract/caregivers';
 import { LIMITS } from '../../../domain/limits';
 import type { Service } from '../../../domain/schedule';
 import { useBookingDraft } from '../../hooks/booking/useBookingDraft';
+import { useCanPresentModal } from '../../hooks/useCanPresentModal';
 import { useServerTime } from '../../hooks/useServerTime';
 import { draftText } from '../../i18n/bookingDraft';
 import { Button } from '../ui/Button';
@@ -38,7 +38,7 @@ export function BookingDraftSheet({
 }: BookingDraftSheetProps) {
   const draft = useBookingDraft();
   const now = useServerTime();
-  const isScreenFocused = useIsFocused();
+  const canPresentModal = useCanPresentModal();
   const [selection, setSelection] = useState(() =>
     selectOfferedService(
       selectService(draft.selection, initialService ?? draft.service),
@@ -60,7 +60,7 @@ export function BookingDraftSheet({
   }
 
   // The modal would cover the screen that adds a dog. It returns with its state afterwards.
-  if (!isScreenFocused) return null;
+  if (!canPresentModal) return null;
 
   return (
     <Sheet

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../ui/AppText';
 
 export interface FieldProps {
@@ -11,6 +12,7 @@ export interface FieldProps {
 
 /** A label above a control, and its hint or error under it. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>) {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <AppText variant="smallStrong">{label}</AppText>

@@ -29,12 +29,15 @@ interface ReasonSheetProps {
 
 /** Confirms a decision that requires a written reason. */
 export function ReasonSheet({ title, suggestions, onConfirm, ...props }: ReasonSheetProps) {
-  const { control, handleSubmit, setValue } = useZodForm(reasonFormSchema, { reason: '' });
+  const { control, handleSubmit, setValue, formState } = useZodForm(reasonFormSchema, {
+    reason: '',
+  });
   const reason = useWatch({ control, name: 'reason' });
 
   return (
     <Sheet
       title={title}
+      hasUnsavedChanges={formState.dirtyFields.reason}
       onClose={props.onClose}
       footer={
         <>

@@ -13,6 +13,7 @@ interface MediaImageProps extends Pick<ViewProps, 'className' | 'style'> {
   /** Leave out for a decorative image. */
   label?: string;
   placeholderIcon?: IconName;
+  placeholderSize?: number;
   contentFit?: ImageContentFit;
 }
 
@@ -36,6 +37,7 @@ export function MediaImage({
   url,
   label = '',
   placeholderIcon = 'image-outline',
+  placeholderSize = 22,
   contentFit = 'cover',
   className = '',
   style,
@@ -46,7 +48,7 @@ export function MediaImage({
       className={`items-center justify-center overflow-hidden bg-muted ${className}`}
       style={style}
     >
-      <Icon name={placeholderIcon} size={22} />
+      <Icon name={placeholderIcon} size={placeholderSize} />
       {source && (
         <Image
           source={source}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { describeError } from '../../i18n/errors';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -22,6 +23,7 @@ export function Notice({
   children,
 }: NoticeProps) {
   const { className, color } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

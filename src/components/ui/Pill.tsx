@@ -48,7 +48,7 @@ export function PillGroup<Value>({ label, options, value, onChange }: SingleChoi
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map((option) => (
         <Pill
-          key={option.label}
+          key={String(option.value)}
           role="radio"
           label={option.label}
           icon={option.icon}

@@ -1,12 +1,14 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { commonText } from '../../i18n/common';
 import { ThemeScope } from '../../theme/theme';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { IconButton } from './IconButton';
-import { KeyboardInsetView } from './keyboard';
+import { KeyboardInsetView, SheetScrollView } from './keyboard';
 
 const MIN_TOP_GAP = 24;
 
@@ -16,11 +18,48 @@ interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** For content whose height changes, which would otherwise move its controls. */
   isFullHeight?: boolean;
+  /** Closing then asks first. The question replaces the footer, since iOS shows one modal at a time. */
+  hasUnsavedChanges?: boolean;
+}
+
+function DiscardPrompt({ onDiscard, onCancel }: { onDiscard: () => void; onCancel: () => void }) {
+  const { message, confirmLabel, cancelLabel } = commonText.discard;
+  useAnnouncement(message);
+  return (
+    <>
+      <AppText role="alert" variant="smallStrong" className="text-center">
+        {message}
+      </AppText>
+      <Button variant="danger" size="compact" label={confirmLabel} onPress={onDiscard} />
+      <Button variant="secondary" size="compact" label={cancelLabel} onPress={onCancel} />
+    </>
+  );
 }
 
 /** A modal panel at the bottom of the screen. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetProps) {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  isFullHeight,
+  hasUnsavedChanges,
+  children,
+}: SheetProps) {
   const insets = useSafeAreaInsets();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (!hasUnsavedChanges) return onClose();
+    Keyboard.dismiss();
+    setIsConfirmingDiscard(true);
+  }
+
+  function handleBackdropPress(): void {
+    // On iOS, number pads and multiline fields have no key that hides the keyboard.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else requestClose();
+  }
+
   return (
     <Modal
       transparent
@@ -28,7 +67,7 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetP
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <ThemeScope>
         <KeyboardInsetView bottomInset={insets.bottom}>
@@ -39,22 +78,34 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetP
             <View
               className="absolute inset-0"
               onStartShouldSetResponder={() => true}
-              onResponderRelease={() => onClose()}
+              onResponderRelease={handleBackdropPress}
             />
             <View
               className={`w-full max-w-column self-center rounded-t-3xl bg-page ${isFullHeight ? 'flex-1' : 'shrink'}`}
               style={{ paddingBottom: insets.bottom }}
+              onAccessibilityEscape={requestClose}
             >
               <View className="flex-row items-center gap-3 pl-5 pr-3 pt-3">
                 <AppText role="heading" aria-level={2} variant="heading" className="flex-1">
                   {title}
                 </AppText>
-                <IconButton icon="close" label={commonText.close} onPress={onClose} />
+                <IconButton icon="close" label={commonText.close} onPress={requestClose} />
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled">
+              <SheetScrollView>
                 <View className="gap-4 px-5 pb-5 pt-2">{children}</View>
-              </ScrollView>
-              {footer && <View className="gap-2 border-t border-border px-5 py-3">{footer}</View>}
+              </SheetScrollView>
+              {(isConfirmingDiscard || footer) && (
+                <View className="gap-2 border-t border-border px-5 py-3">
+                  {isConfirmingDiscard ? (
+                    <DiscardPrompt
+                      onDiscard={onClose}
+                      onCancel={() => setIsConfirmingDiscard(false)}
+                    />
+                  ) : (
+                    footer
+                  )}
+                </View>
+              )}
             </View>
           </View>
         </KeyboardInsetView>

@@ -10,6 +10,7 @@ export function UserThumbnail({ url, size = 48 }: ThumbnailProps) {
     <MediaImage
       url={url}
       placeholderIcon="person"
+      placeholderSize={size / 2}
       className="rounded-full"
       style={{ width: size, height: size }}
     />
@@ -21,6 +22,7 @@ export function DogThumbnail({ url, size = 48 }: ThumbnailProps) {
     <MediaImage
       url={url}
       placeholderIcon="paw"
+      placeholderSize={size / 2}
       className="rounded-xl"
       style={{ width: size, height: size }}
     />

@@ -19,3 +19,7 @@ export function KeyboardFooterView({ children }: PropsWithChildren) {
 export function KeyboardScrollView({ children }: PropsWithChildren) {
   return <ScrollView tabIndex={0}>{children}</ScrollView>;
 }
+
+export function SheetScrollView({ children }: PropsWithChildren) {
+  return <ScrollView>{children}</ScrollView>;
+}

@@ -2,13 +2,11 @@ import { CommonActions, StackActions, useNavigation } from '@react-navigation/na
 
 import { useAppDispatch } from '../../store/hooks';
 import { modeSelected } from '../../store/session';
-import { useMode } from '../useCurrentUser';
 
 /** The exits of the booking flow. Each removes the current screen, so Back cannot return to it. */
 export function useBookingNavigation() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const mode = useMode();
 
   return {
     exitToBooking(bookingId: string): void {
@@ -24,9 +22,8 @@ export function useBookingNavigation() {
     },
 
     exitToOwnerTab(screen: 'Search' | 'Bookings'): void {
-      // In caregiver mode, the owner's tabs do not exist until the next render.
       dispatch(modeSelected('owner'));
-      navigation.dispatch(StackActions.popTo('Tabs', mode === 'owner' ? { screen } : undefined));
+      navigation.dispatch(StackActions.popTo('Tabs', { screen }));
     },
   };
 }

@@ -40,6 +40,17 @@ test('BookingsScreen lists a timed-out request as past', async () => {
   expect(await screen.findByText('Vencida')).toBeOnTheScreen();
 });
 
+test('BookingsScreen leads a user with both roles to the bookings of the other role', async () => {
+  backend.queries.bookings = (queryKey) =>
+    queryKey.startsWith('open:caregiver') ? [buildBooking()] : [];
+  const user = { ...TEST_CAREGIVER_USER, roles: ['owner', 'caregiver'] };
+  await renderInApp(<BookingsScreen />, { user });
+
+  await pressControl('Ver 1 reserva de perros que cuidas');
+
+  expect(await screen.findByText('Ana L.')).toBeOnTheScreen();
+});
+
 describe('BookingScreen', () => {
   test('shows the address and the care card of a paid booking', async () => {
     await renderScreen(BookingScreen, { status: 'paid' });

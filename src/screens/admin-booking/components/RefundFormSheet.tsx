@@ -33,7 +33,7 @@ function buildFormSchema(minCents: Cents, maxCents: Cents) {
 export function RefundFormSheet({ purpose, refundableCents, ...props }: RefundFormSheetProps) {
   const { title, message, confirm } = text[purpose];
   const minCents = purpose === 'refund' ? 1 : 0;
-  const { control, handleSubmit, setValue } = useZodForm(
+  const { control, handleSubmit, setValue, formState } = useZodForm(
     buildFormSchema(minCents, refundableCents),
     { amount: formatMoney(refundableCents), reason: '' },
   );
@@ -47,6 +47,7 @@ export function RefundFormSheet({ purpose, refundableCents, ...props }: RefundFo
   return (
     <Sheet
       title={title}
+      hasUnsavedChanges={formState.dirtyFields.reason}
       onClose={props.onClose}
       footer={
         <>

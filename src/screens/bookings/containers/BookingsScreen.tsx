@@ -13,6 +13,7 @@ import { bookingListText } from '../../../i18n/booking';
 import { commonText } from '../../../i18n/common';
 import { BOOKING_TABS, getBookingTab, type BookingTab } from '../bookingTabs';
 import { BookingTabList } from './BookingTabList';
+import { OtherRoleLink } from './OtherRoleLink';
 
 /** `timedOutBookings` are past, although the server still stores them as open. */
 function PastBookings({ party, timedOutBookings }: { party: Party; timedOutBookings: Booking[] }) {
@@ -45,6 +46,7 @@ export function BookingsScreen() {
   return (
     <Page title={commonText.tabs.Bookings} layout="fill">
       <View className="px-5 pt-2">
+        <OtherRoleLink now={now} />
         <UnderlinedTabs
           label={bookingListText.tabsLabel}
           options={BOOKING_TABS.map((tab) => ({ value: tab, label: getTabLabel(tab) }))}
