@@ -6,6 +6,8 @@ export const MAX_STARS = 5;
 
 export interface Review {
   id: string;
+  /** Random, because `id` contains the ids of the booking and the author. */
+  publicId: string;
   bookingId: string;
   service: Service;
   authorId: string;
@@ -39,6 +41,11 @@ export const EMPTY_RATING: Rating = {
 /** The id is derived, so that one author can store only one review per booking. */
 export function buildReviewId(bookingId: string, authorId: string): string {
   return `${bookingId}_${authorId}`;
+}
+
+export function toPublicReview(review: Review): PublicReview {
+  const { publicId: id, service, authorName, stars, comment, createdAt } = review;
+  return { id, service, authorName, stars, comment, createdAt };
 }
 
 export function addStarsToRating(rating: Rating, stars: number): Rating {

@@ -18,7 +18,7 @@ import {
   noteSchema,
 } from '../fields';
 import { LIMITS } from '../limits';
-import type { Review } from '../review';
+import type { PublicReview } from '../review';
 import type { Day } from '../time';
 import { cursorSchema, type ActionDefinitions, type Page } from './action';
 
@@ -127,6 +127,6 @@ export const caregiverActions = {
   'caregivers.listReviews': {
     access: 'user',
     input: z.object({ caregiverId: idSchema, cursor: cursorSchema }),
-    output: z.custom<Page<Review>>(),
+    output: z.custom<Page<PublicReview>>(),
   },
 } as const satisfies ActionDefinitions;

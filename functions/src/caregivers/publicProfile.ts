@@ -1,11 +1,10 @@
-import { FieldPath } from 'firebase-admin/firestore';
-
 import { toPublicCaregiver } from '../../../domain/availability';
 import { isActiveCaregiver } from '../../../domain/caregiver';
 import { AppError } from '../../../domain/errors';
 import { toDay } from '../../../domain/time';
-import { getCollection, readDocument, readQuery } from '../core/firestore';
+import { readDocument } from '../core/firestore';
 import type { Handler } from '../core/handlers';
+import { readPublicReviews } from '../reviews/publicReviews';
 import { readCaregiver } from './store';
 
 const REVIEW_PAGE_SIZE = 5;
@@ -32,13 +31,7 @@ export const listReviews: Handler<'caregivers.listReviews'> = async (
   if (!isVisible) throw new AppError('caregiverUnavailable');
 
   // The extra document shows whether another page follows.
-  const query = getCollection(db, 'reviews')
-    .where('targetId', '==', caregiverId)
-    .where('targetRole', '==', 'caregiver')
-    .orderBy('createdAt', 'desc')
-    .orderBy(FieldPath.documentId(), 'desc')
-    .limit(REVIEW_PAGE_SIZE + 1);
-  const reviews = await readQuery(cursor ? query.startAfter(cursor.instant, cursor.id) : query);
+  const reviews = await readPublicReviews(db, caregiverId, REVIEW_PAGE_SIZE + 1, cursor);
 
   const items = reviews.slice(0, REVIEW_PAGE_SIZE);
   const lastItem = items.at(-1);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { isInFeedbackWindow } from '../../../domain/booking';
 import { AppError } from '../../../domain/errors';
 import { getOtherParty, getPartyId } from '../../../domain/party';
@@ -43,6 +45,7 @@ export const submitReview: Handler<'bookings.submitReview'> = (
     const targetRole = getOtherParty(party);
     const review: Review = {
       id: buildReviewId(bookingId, caller.id),
+      publicId: randomUUID(),
       bookingId,
       service: booking.service,
       authorId: caller.id,

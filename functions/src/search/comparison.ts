@@ -6,7 +6,7 @@ import type { ComparedCaregiver } from '../../../domain/search/comparison';
 import { roundDistanceM } from '../../../domain/search/match';
 import type { CareQuery } from '../../../domain/search/search';
 import { readCaregiver } from '../caregivers/store';
-import { getCollection, readQuery } from '../core/firestore';
+import { readPublicReviews } from '../reviews/publicReviews';
 
 const RECENT_REVIEW_COUNT = 5;
 
@@ -15,13 +15,7 @@ async function readRecentReview(
   db: Firestore,
   caregiverId: string,
 ): Promise<ComparedCaregiver['recentReview']> {
-  const reviews = await readQuery(
-    getCollection(db, 'reviews')
-      .where('targetId', '==', caregiverId)
-      .where('targetRole', '==', 'caregiver')
-      .orderBy('createdAt', 'desc')
-      .limit(RECENT_REVIEW_COUNT),
-  );
+  const reviews = await readPublicReviews(db, caregiverId, RECENT_REVIEW_COUNT);
   const review = reviews.find(({ comment }) => comment) ?? reviews[0];
   if (!review) return null;
   return { authorName: review.authorName, stars: review.stars, comment: review.comment };

@@ -61,7 +61,8 @@ test('review pages hold each review of the caregiver once, newest first', async 
   const { db, owner, caregiver } = await createScenario();
   // Groups of three share an instant, so that ties span a page boundary.
   const reviews = [...'abcdefghijkl'].map((id, index) => ({
-    id,
+    id: String(index),
+    publicId: id,
     targetId: caregiver.id,
     targetRole: id === 'c' ? 'owner' : 'caregiver',
     createdAt: Math.floor(index / 3),

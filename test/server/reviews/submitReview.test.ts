@@ -49,6 +49,20 @@ test('a review is accepted after an automatic completion that the sweep has not 
   expect(await readCollection('reviews')).toMatchObject([{ authorName: 'Ana L.', comment: null }]);
 });
 
+test("a public review holds neither its booking's id nor its author's", async () => {
+  const { owner, caregiver, createBooking } = await createScenario();
+  const bookingId = await createBooking('completed');
+  await submitReview(owner, bookingId);
+
+  const page = await owner.call('caregivers.listReviews', {
+    caregiverId: caregiver.id,
+    cursor: null,
+  });
+
+  expect(page.items).toMatchObject([{ authorName: 'Ana L.' }]);
+  expect(JSON.stringify(page)).not.toMatch(new RegExp(`${bookingId}|${owner.id}`));
+});
+
 test('reviews are open until exactly 14 days after completion', async () => {
   const { owner, caregiver, clock, createBooking } = await createScenario();
   const bookingId = await createBooking('completed');
