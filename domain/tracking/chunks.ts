@@ -9,6 +9,10 @@ export const MAP_CHUNK_LIMIT = 5;
 
 const INTEGER_PRECISION = 0;
 
+export function buildChunkId(bookingId: string, index: number): string {
+  return `${bookingId}_${index}`;
+}
+
 /** Keeps times exactly, and coordinates and accuracy to about a meter. */
 export function encodeChunk(
   { bookingId, index }: Pick<PointChunk, 'bookingId' | 'index'>,

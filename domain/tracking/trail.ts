@@ -27,6 +27,8 @@ export interface Trail {
   mode: TrackingMode | null;
   /** The distance of a walk, which outlasts its points. Zero for a stay. */
   distanceM: number;
+  /** The chunk that the next point is appended to. */
+  lastChunkIndex: number;
 }
 
 /** Many points of one booking in one document. See `chunks.ts`. */

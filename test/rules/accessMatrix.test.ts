@@ -95,6 +95,7 @@ const ACCESS_TABLE = {
   signInCodes: { filters: [] },
   signInQuotas: { filters: [] },
   pendingDeletions: { filters: [] },
+  ownerLocks: { filters: [] },
 };
 
 function buildQuery(db, collectionName, participantId) {

@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Account } from '../../../domain/user';
 import { getCollection, readQuery } from '../core/firestore';
@@ -7,9 +7,8 @@ import { getCollection, readQuery } from '../core/firestore';
 export async function findAccountByAddress(
   db: Firestore,
   address: string,
-  transaction?: Transaction,
 ): Promise<Account | null> {
   const query = getCollection(db, 'accounts').where('address', '==', address).limit(1);
-  const [account] = await readQuery(query, transaction);
+  const [account] = await readQuery(query);
   return account ?? null;
 }

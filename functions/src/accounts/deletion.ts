@@ -3,6 +3,7 @@ import type { CollectionReference, Firestore, Query } from 'firebase-admin/fires
 import * as logger from 'firebase-functions/logger';
 
 import { AppError } from '../../../domain/errors';
+import { getOwnerLockRef } from '../bookings/ownerLock';
 import { deleteCaregiverDocuments } from '../caregivers/userSync';
 import { eraseChatData } from '../chat/userSync';
 import type { ServerContext } from '../core/context';
@@ -39,6 +40,7 @@ function closeAccount(context: ServerContext, userId: string): Promise<void> {
     if (user?.roles.includes('caregiver')) deleteCaregiverDocuments(context, transaction, userId);
     transaction.delete(getDocumentRef(db, 'users', userId));
     transaction.delete(getDocumentRef(db, 'accounts', userId));
+    transaction.delete(getOwnerLockRef(db, userId));
     transaction.set(getPendingDeletions(db).doc(userId), { userId });
   });
 }

@@ -24,7 +24,8 @@ async function findOrCreateAccount(
   transaction: Transaction,
   signInAddress: SignInAddress,
 ): Promise<Account> {
-  const existingAccount = await findAccountByAddress(db, signInAddress.address, transaction);
+  // The query needs no lock: consuming the code already serializes the sign-ins of one address.
+  const existingAccount = await findAccountByAddress(db, signInAddress.address);
   if (existingAccount) return existingAccount;
 
   const account = { id: randomUUID(), ...signInAddress, createdAt: clock.now() };

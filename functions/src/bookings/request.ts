@@ -15,8 +15,9 @@ import { toPublicIdentity, type User } from '../../../domain/user';
 import { getCollection, readQuery } from '../core/firestore';
 import type { Handler } from '../core/handlers';
 import { recordEvent } from './applyTransition';
+import { acquireOwnerLock } from './ownerLock';
 import { buildQuote } from './quote';
-import { loadOverlappingBookings } from './store';
+import { readOverlappingBookings } from './store';
 import { loadDocument, runUnitOfWork, type UnitOfWork } from './unitOfWork';
 
 const REQUEST_FIELDS = ['caregiverId', 'dogIds', 'service', 'startAt', 'endAt'] as const;
@@ -55,13 +56,13 @@ async function assertOpenRequestLimit(unit: UnitOfWork, ownerId: string): Promis
     .where('status', 'in', UNPAID_STATUSES)
     .where('dueAt', '>', unit.now)
     .limit(LIMITS.openRequestsPerOwner);
-  const openRequests = await readQuery(query, unit.transaction);
+  const openRequests = await readQuery(query);
   if (openRequests.length >= LIMITS.openRequestsPerOwner) throw new AppError('tooManyOpenRequests');
 }
 
 async function assertDogsAvailable(unit: UnitOfWork, booking: Booking): Promise<void> {
-  const overlappingBookings = (await loadOverlappingBookings(unit, booking)).filter((other) =>
-    isBookingOpen(other, unit.now),
+  const overlappingBookings = (await readOverlappingBookings(unit.context, booking)).filter(
+    (other) => isBookingOpen(other, unit.now),
   );
   for (const dog of booking.dogs) {
     const dogBookings = overlappingBookings.filter((other) => other.dogIds.includes(dog.id));
@@ -90,6 +91,7 @@ export const requestBooking: Handler<'bookings.request'> = (context, input, call
     }
 
     const booking = buildBooking(input.bookingId, quote, owner, unit.now);
+    await acquireOwnerLock(unit, owner.id);
     await assertOpenRequestLimit(unit, owner.id);
     await assertDogsAvailable(unit, booking);
     await recordEvent(unit, booking, {

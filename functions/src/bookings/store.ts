@@ -35,18 +35,21 @@ export async function isCaregiverSuspended(unit: UnitOfWork, booking: Booking): 
   return caregiver?.profile.suspended ?? false;
 }
 
-/** Loads the other open bookings that share a dog and any instant with `booking`. */
-export async function loadOverlappingBookings(
-  { context, transaction }: UnitOfWork,
+/**
+ * Reads the other open bookings that share a dog and any instant with `booking`. Only
+ * `acquireOwnerLock` keeps another from being requested or paid meanwhile.
+ */
+export async function readOverlappingBookings(
+  { db }: ServerContext,
   booking: Booking,
 ): Promise<Booking[]> {
-  const query = getCollection(context.db, 'bookings')
+  const query = getCollection(db, 'bookings')
     .where('ownerId', '==', booking.ownerId)
     .where('status', 'in', OPEN_STATUSES)
     .where('endAt', '>', booking.startAt)
     .where('startAt', '<', booking.endAt)
     .limit(MAX_OVERLAPPING_BOOKING_COUNT);
-  return (await readQuery(query, transaction)).filter(
+  return (await readQuery(query)).filter(
     ({ id, dogIds }) => id !== booking.id && dogIds.some((dogId) => booking.dogIds.includes(dogId)),
   );
 }

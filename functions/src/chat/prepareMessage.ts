@@ -1,42 +1,42 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { isActiveCaregiver, type CaregiverProfile } from '../../../domain/caregiver';
 import { findSendRefusal } from '../../../domain/chat/contact';
 import { buildThreadId } from '../../../domain/chat/thread';
 import { AppError } from '../../../domain/errors';
 import { LIMITS } from '../../../domain/limits';
 import { toDay } from '../../../domain/time';
-import { toPublicIdentity, type User } from '../../../domain/user';
-import type { ServerContext } from '../core/context';
-import { getCollection, getDocumentRef, readDocument, runTransaction } from '../core/firestore';
+import { toPublicIdentity } from '../../../domain/user';
+import { acquireOwnerLock } from '../bookings/ownerLock';
+import { loadDocument, runUnitOfWork, saveDocument, type UnitOfWork } from '../bookings/unitOfWork';
+import { getCollection, readDocument } from '../core/firestore';
 import type { Handler } from '../core/handlers';
 import { isPairBlocked } from './blocks';
 import { requireMembership } from './membership';
 
 async function createThread(
-  { db, clock }: ServerContext,
-  transaction: Transaction,
-  owner: User,
+  unit: UnitOfWork,
+  ownerId: string,
   { userId: caregiverId, displayName, photoUrl }: CaregiverProfile,
 ): Promise<void> {
-  if (!owner.roles.includes('owner')) throw new AppError('forbidden');
+  // Read inside the transaction, so that the thread cannot outlive the account's deletion.
+  const owner = await loadDocument(unit, 'users', ownerId);
+  if (!owner?.roles.includes('owner')) throw new AppError('forbidden');
 
-  const today = toDay(clock.now());
-  const openedToday = await transaction.get(
-    getCollection(db, 'threads')
-      .where('ownerId', '==', owner.id)
-      .where('openedOn', '==', today)
-      .limit(LIMITS.newThreadsPerDay)
-      .count(),
-  );
+  await acquireOwnerLock(unit, ownerId);
+  const today = toDay(unit.now);
+  const openedToday = await getCollection(unit.context.db, 'threads')
+    .where('ownerId', '==', ownerId)
+    .where('openedOn', '==', today)
+    .limit(LIMITS.newThreadsPerDay)
+    .count()
+    .get();
   if (openedToday.data().count >= LIMITS.newThreadsPerDay) throw new AppError('tooManyNewThreads');
 
-  const partyIds = { ownerId: owner.id, caregiverId };
+  const partyIds = { ownerId, caregiverId };
   const id = buildThreadId(partyIds);
-  transaction.create(getDocumentRef(db, 'threads', id), {
+  saveDocument(unit, 'threads', id, {
     id,
     ...partyIds,
-    participantIds: [owner.id, caregiverId],
+    participantIds: [ownerId, caregiverId],
     owner: toPublicIdentity(owner),
     caregiver: { displayName, photoUrl },
     openedOn: today,
@@ -48,18 +48,18 @@ export const prepareMessage: Handler<'chat.prepareMessage'> = async (
   { threadId, messageId },
   caller,
 ) => {
-  const { db, clock } = context;
+  const { db } = context;
   const { party, ...partyIds } = requireMembership(threadId, caller.id);
 
   const message = await readDocument(db, 'messages', messageId);
   if (message && message.senderId !== caller.id) throw new AppError('forbidden');
   if (message) return { isDelivered: true };
 
-  await runTransaction(db, async (transaction) => {
+  await runUnitOfWork(context, async (unit) => {
     const [thread, profile, isBlocked] = await Promise.all([
-      readDocument(db, 'threads', threadId, transaction),
-      readDocument(db, 'caregiverProfiles', partyIds.caregiverId, transaction),
-      isPairBlocked(db, partyIds, transaction),
+      loadDocument(unit, 'threads', threadId),
+      loadDocument(unit, 'caregiverProfiles', partyIds.caregiverId),
+      isPairBlocked(db, partyIds, unit.transaction),
     ]);
     if (!thread && party === 'caregiver') throw new AppError('ownerMustWriteFirst');
 
@@ -68,10 +68,10 @@ export const prepareMessage: Handler<'chat.prepareMessage'> = async (
       sender: party,
       isBlocked,
       isCaregiverActive: profile !== null && isActiveCaregiver(profile),
-      now: clock.now(),
+      now: unit.now,
     });
     if (refusal) throw new AppError(refusal);
-    if (!thread && profile) await createThread(context, transaction, caller, profile);
+    if (!thread && profile) await createThread(unit, caller.id, profile);
   });
   return { isDelivered: false };
 };

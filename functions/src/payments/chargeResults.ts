@@ -2,7 +2,8 @@ import { UNPAID_STATUSES, type Booking } from '../../../domain/booking';
 import type { Payment } from '../../../domain/payment';
 import { applyTransition } from '../bookings/applyTransition';
 import { applyDeadline } from '../bookings/deadlines';
-import { loadOverlappingBookings, saveBooking } from '../bookings/store';
+import { acquireOwnerLock } from '../bookings/ownerLock';
+import { readOverlappingBookings, saveBooking } from '../bookings/store';
 import {
   loadRequiredDocument,
   runUnitOfWork,
@@ -29,7 +30,9 @@ async function confirmBooking(unit: UnitOfWork, booking: Booking): Promise<void>
   await applyTransition(unit, { ...booking, area }, { name: 'pay', actor: 'owner' });
 
   // In the same transaction, so that a simultaneous payment finds its booking cancelled.
-  for (const overlapping of await loadOverlappingBookings(unit, booking)) {
+  await acquireOwnerLock(unit, booking.ownerId);
+  for (const { id } of await readOverlappingBookings(unit.context, booking)) {
+    const overlapping = await loadRequiredDocument(unit, 'bookings', id);
     await closeUnpaidBooking(unit, overlapping, OVERLAP_REASON);
   }
 }

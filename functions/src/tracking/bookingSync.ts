@@ -19,6 +19,7 @@ export function syncTrailWithBooking(
       accessEndsAt: null,
       mode: null,
       distanceM: 0,
+      lastChunkIndex: 0,
     });
   }
 

@@ -2,7 +2,12 @@ import type { Booking } from '../../../domain/booking';
 import { AppError } from '../../../domain/errors';
 import { isStay } from '../../../domain/schedule';
 import { HOUR_MS } from '../../../domain/time';
-import { appendToChunks, decodeChunk, excludeStoredPoints } from '../../../domain/tracking/chunks';
+import {
+  appendToChunks,
+  buildChunkId,
+  decodeChunk,
+  excludeStoredPoints,
+} from '../../../domain/tracking/chunks';
 import { buildRoute } from '../../../domain/tracking/route';
 import { isWithinService } from '../../../domain/tracking/serviceTime';
 import type { LocationPoint, TrackingMode } from '../../../domain/tracking/trail';
@@ -52,26 +57,29 @@ function storePoints(
   mode: TrackingMode | null,
 ): Promise<number> {
   const isWalk = !isStay(booking.service);
-  const chunksQuery = getCollection(db, 'locationPoints').where('bookingId', '==', booking.id);
   // A walk's distance needs every point. A stay needs only the chunks that can hold a duplicate.
   const earliestTime = isWalk ? 0 : Math.min(...points.map((point) => point.recordedAt));
+  const overlappingChunksQuery = getCollection(db, 'locationPoints')
+    .where('bookingId', '==', booking.id)
+    .where('lastRecordedAt', '>=', earliestTime)
+    .limit(CHUNK_QUERY_LIMIT);
 
   return runTransaction(db, async (transaction) => {
     const trail = await readDocument(db, 'trails', booking.id, transaction);
     if (!trail) throw new AppError('notFound');
-    const [overlappingChunks, [lastChunk = null]] = await Promise.all([
-      readQuery(
-        chunksQuery.where('lastRecordedAt', '>=', earliestTime).limit(CHUNK_QUERY_LIMIT),
-        transaction,
-      ),
-      readQuery(chunksQuery.orderBy('index', 'desc').limit(1), transaction),
-    ]);
+    const lastChunkId = buildChunkId(booking.id, trail.lastChunkIndex);
+    const lastChunk = await readDocument(db, 'locationPoints', lastChunkId, transaction);
+    // The query needs no lock: every append changes `lastChunk` or `trail`, which are locked.
+    const overlappingChunks = await readQuery(overlappingChunksQuery);
 
     const storedPoints = overlappingChunks.flatMap(decodeChunk);
     const newPoints = excludeStoredPoints(points, storedPoints);
     const chunks = newPoints.length > 0 ? appendToChunks(booking.id, lastChunk, newPoints) : [];
     for (const chunk of chunks) {
-      transaction.set(getDocumentRef(db, 'locationPoints', `${booking.id}_${chunk.index}`), chunk);
+      transaction.set(
+        getDocumentRef(db, 'locationPoints', buildChunkId(booking.id, chunk.index)),
+        chunk,
+      );
     }
 
     // Measured after encoding, so that the report and the live map use the same coordinates.
@@ -81,6 +89,7 @@ function storePoints(
     transaction.update(getDocumentRef(db, 'trails', booking.id), {
       mode: mode ?? trail.mode,
       distanceM,
+      lastChunkIndex: chunks.at(-1)?.index ?? trail.lastChunkIndex,
     });
     return newPoints.length;
   });

@@ -33,3 +33,13 @@ test('a double tap on Confirm creates one booking', async () => {
 
   expect(await readCollection('bookings')).toMatchObject([{ events: [{ status: 'requested' }] }]);
 });
+
+test("of four simultaneous requests for one dog's dates, three are admitted", async () => {
+  const { owner, buildRequest } = await createScenario();
+
+  const outcomes = await collectOutcomes(
+    Array.from({ length: 4 }, () => owner.call('bookings.request', buildRequest())),
+  );
+
+  expect(outcomes.toSorted()).toEqual(['ok', 'ok', 'ok', 'tooManyOverlappingRequests']);
+});
