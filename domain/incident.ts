@@ -9,7 +9,10 @@ export const MAX_REPORTS_PER_BOOKING = 10;
 
 export type IncidentKind = ProblemKind | 'notStarted' | 'earlyEnd' | 'refundOwed' | 'chatReport';
 
-/** An entry in the operator's list of what needs attention. */
+/**
+ * An entry in the operator's list of what needs attention. Its reporter can read it, so the
+ * operator's resolution is stored only in the audit log.
+ */
 export interface Incident extends PartyIds {
   id: string;
   kind: IncidentKind;
@@ -20,7 +23,6 @@ export interface Incident extends PartyIds {
   /** Null if the server opened the incident. */
   reporterId: string | null;
   description: string;
-  resolution: string | null;
   createdAt: Instant;
   closedAt: Instant | null;
 }

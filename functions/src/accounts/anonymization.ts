@@ -55,7 +55,7 @@ async function anonymizeIncidents(db: Firestore, userId: string): Promise<void> 
   for await (const page of readPages(query.where('status', '==', 'closed'))) {
     await Promise.all(
       page.map(async (incident) => {
-        await incident.ref.update({ description: '', resolution: null });
+        await incident.ref.update({ description: '' });
         await eraseAuditReasons(db, incident.id);
       }),
     );

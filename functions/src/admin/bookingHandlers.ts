@@ -14,7 +14,7 @@ import { runBookingCommand } from '../bookings/commands';
 import { closeIncident } from '../bookings/incidents';
 import { readBooking } from '../bookings/store';
 import { loadDocument, runUnitOfWork, type UnitOfWork } from '../bookings/unitOfWork';
-import { getCollection } from '../core/firestore';
+import { getCollection, readQuery } from '../core/firestore';
 import type { Handler, Handlers } from '../core/handlers';
 import {
   buildRefundId,
@@ -83,17 +83,25 @@ const refundAsOperator: Handler<'admin.refundBooking'> = async (context, input, 
     auditChange(unit, { action: 'refundBooking', operator, subjectId, reason, amountCents });
   });
 
+async function loadResolution(unit: UnitOfWork, incidentId: string): Promise<string | null> {
+  const query = getCollection(unit.context.db, 'auditLog').where('subjectId', '==', incidentId);
+  const [entry] = await readQuery(query.limit(1), unit.transaction);
+  return entry?.reason ?? null;
+}
+
 const resolveIncident: Handler<'admin.closeIncident'> = (context, input, operator) =>
   runUnitOfWork(context, async (unit) => {
     const { incidentId, resolution } = input;
     const incident = await loadDocument(unit, 'incidents', incidentId);
     if (!incident) throw new AppError('notFound');
     assertNotParty(operator, incident);
-    if (incident.resolution === resolution) return;
-    if (incident.status === 'closed') throw new AppError('incidentAlreadyClosed');
+    if (incident.status === 'closed') {
+      if ((await loadResolution(unit, incidentId)) === resolution) return;
+      throw new AppError('incidentAlreadyClosed');
+    }
     if (incident.kind === 'refundOwed') throw new AppError('refundStillOwed');
 
-    closeIncident(unit, incident, resolution);
+    closeIncident(unit, incident);
     auditChange(unit, {
       action: 'closeIncident',
       operator,

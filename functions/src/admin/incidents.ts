@@ -19,7 +19,6 @@ export function openIncident(
     ...incident,
     status: 'open',
     participantIds: [incident.ownerId, incident.caregiverId],
-    resolution: null,
     createdAt: clock.now(),
     closedAt: null,
   });

@@ -25,11 +25,10 @@ export function openBookingIncident(
   );
 }
 
-export function closeIncident(unit: UnitOfWork, incident: Incident, resolution: string): void {
+export function closeIncident(unit: UnitOfWork, incident: Incident): void {
   saveDocument(unit, 'incidents', incident.id, {
     ...incident,
     status: 'closed',
-    resolution,
     closedAt: unit.now,
   });
 }

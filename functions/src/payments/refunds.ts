@@ -21,8 +21,6 @@ interface RefundGrant extends Pick<Refund, 'amountCents' | 'cause'> {
   key: string;
 }
 
-const SETTLED_RESOLUTION = 'El banco confirmó el reembolso.';
-
 /** Scoped to the payment, because the gateway's idempotency keys are global. */
 export function buildRefundId(payment: Payment, key: string): string {
   return `${payment.id}_${key}`;
@@ -59,7 +57,7 @@ async function recordSettledRefund(unit: UnitOfWork, payment: Payment, settled: 
   });
 
   const incident = await loadDocument(unit, 'incidents', buildIncidentId(settled));
-  if (incident) closeIncident(unit, incident, SETTLED_RESOLUTION);
+  if (incident) closeIncident(unit, incident);
 }
 
 async function recordFailedRefund(unit: UnitOfWork, payment: Payment, refund: Refund) {

@@ -75,12 +75,16 @@ describe('closing an incident', () => {
     await closeIncident('Era una transportadora');
 
     const auditLog = await readCollection('auditLog');
-    expect(await readCollection('incidents')).toMatchObject([
-      { status: 'closed', resolution: 'Era una transportadora' },
-    ]);
+    expect(await readCollection('incidents')).toMatchObject([{ status: 'closed' }]);
     expect(auditLog.filter(({ subjectId }) => subjectId === incidentId)).toMatchObject([
       { action: 'closeIncident', reason: 'Era una transportadora' },
     ]);
+  });
+
+  test('keeps the resolution out of the incident, which its reporter can read', async () => {
+    const { readCollection } = await createClosedIncident();
+
+    expect(JSON.stringify(await readCollection('incidents'))).not.toContain('transportadora');
   });
 
   test('does not overwrite an earlier resolution', async () => {
