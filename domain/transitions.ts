@@ -48,7 +48,7 @@ export function getPaymentDeadline(booking: BookingState): Instant {
   return Math.min(acceptedAt + PAYMENT_TIMEOUT_MS, booking.startAt);
 }
 
-export function getEarliestStartTime(booking: BookingState): Instant {
+export function getEarliestStartTime(booking: Pick<Booking, 'startAt'>): Instant {
   return booking.startAt - EARLY_START_MS;
 }
 

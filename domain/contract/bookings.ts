@@ -22,6 +22,7 @@ export type BookingErrorCode =
   | 'tooManyOpenRequests'
   | 'tooManyOverlappingRequests'
   | 'caregiverSuspended'
+  | 'walkInProgress'
   | 'priceChanged'
   | 'paymentsUnavailable'
   | 'paymentDeclined'

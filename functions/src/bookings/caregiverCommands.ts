@@ -1,14 +1,18 @@
 import { findEventTime, type Booking } from '../../../domain/booking';
 import { AppError } from '../../../domain/errors';
 import { DAY_MS, type Instant } from '../../../domain/time';
-import { hasAppliedTransition } from '../../../domain/transitions';
+import {
+  getEarliestStartTime,
+  getEffectiveStatus,
+  hasAppliedTransition,
+} from '../../../domain/transitions';
 import type { Handler } from '../core/handlers';
 import { applyTransition, assertTransition } from './applyTransition';
 import { runPartyCommand } from './commands';
 import { applyDeadline, isDue } from './deadlines';
 import { matchCaregiver } from './quote';
 import { readOwnBooking } from './store';
-import { loadCaregiver, loadRequiredDocument, runUnitOfWork } from './unitOfWork';
+import { loadCaregiver, loadRequiredDocument, runUnitOfWork, type UnitOfWork } from './unitOfWork';
 
 // Bounded, because the owner's time to review or report runs from the recorded end.
 const MAX_END_BACKDATING_MS = DAY_MS;
@@ -28,9 +32,21 @@ export const declineBooking: Handler<'bookings.decline'> = (context, input, call
     await applyTransition(unit, booking, { name: 'decline', actor, reason: input.reason });
   });
 
+/** Two active walks would share their points, and show each owner the other's door. */
+async function assertNoActiveWalk(unit: UnitOfWork, caregiverId: string): Promise<void> {
+  const caregiver = await loadCaregiver(unit, caregiverId);
+  for (const [bookingId, hold] of Object.entries(caregiver?.availability.holds ?? {})) {
+    if (hold.service !== 'walk' || unit.now < getEarliestStartTime(hold)) continue;
+    const walk = await loadRequiredDocument(unit, 'bookings', bookingId);
+    if (getEffectiveStatus(walk, unit.now) === 'active') throw new AppError('walkInProgress');
+  }
+}
+
 export const startBooking: Handler<'bookings.start'> = (context, { bookingId }, caller) =>
   runPartyCommand(context, bookingId, caller, async (unit, booking, actor) => {
     if (hasAppliedTransition(booking, 'start', actor)) return;
+    await assertTransition(unit, booking, { name: 'start', actor });
+    if (booking.service === 'walk') await assertNoActiveWalk(unit, booking.caregiverId);
     await applyTransition(unit, booking, { name: 'start', actor });
   });
 

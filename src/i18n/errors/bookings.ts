@@ -24,6 +24,7 @@ export const bookingErrors: ErrorMessages<BookingErrorCode> = {
   tooManyOverlappingRequests: ({ dogName }) =>
     `${dogName ?? 'Tu perro'} ya tiene 3 solicitudes para esas fechas. Cancela alguna para enviar otra.`,
   caregiverSuspended: 'La cuenta de quien cuida está suspendida.',
+  walkInProgress: 'Termina el paseo que tienes en curso antes de iniciar otro.',
   priceChanged: 'El precio cambió. Revisa el nuevo total.',
   paymentsUnavailable: 'Los pagos no están disponibles por ahora. No se hizo ningún cargo.',
   paymentDeclined: 'Tu pago fue rechazado. No se hizo ningún cargo.',
