@@ -40,7 +40,10 @@ const CAREGIVER_AND_OPERATOR = ['caregiver', 'operator'];
 const PARTIES_AND_OPERATOR = ['owner', 'caregiver', 'operator'];
 
 const BY_OWNER = [['ownerId', '==', owner.id]];
-const BY_PARTICIPANT = 'participantIds';
+const buildParticipantFilters = (userId) => [['participantIds', 'array-contains', userId]];
+const buildPartyFilters = (userId) => [
+  [userId === owner.id ? 'ownerId' : 'caregiverId', '==', userId],
+];
 
 /** By collection: the filters that select a sample document, and who is allowed each operation. */
 const ACCESS_TABLE = {
@@ -67,27 +70,24 @@ const ACCESS_TABLE = {
   },
   rates: { filters: [['caregiverId', '==', caregiver.id]], get: CAREGIVER_AND_OPERATOR },
   availability: { filters: [['caregiverId', '==', caregiver.id]], get: CAREGIVER_AND_OPERATOR },
-  bookings: {
-    filters: [...BY_OWNER, ['caregiverId', '==', caregiver.id]],
-    get: PARTIES_AND_OPERATOR,
-    list: PARTIES_AND_OPERATOR,
-  },
-  careCards: { filters: BY_PARTICIPANT, get: PARTIES_AND_OPERATOR },
+  bookings: { filters: buildPartyFilters, get: PARTIES_AND_OPERATOR, list: PARTIES_AND_OPERATOR },
+  careCards: { filters: buildParticipantFilters, get: PARTIES_AND_OPERATOR },
   payments: { filters: BY_OWNER, get: OWNER_AND_OPERATOR, list: OWNER_AND_OPERATOR },
   reviews: { filters: [['authorId', '==', owner.id]], get: PARTIES_AND_OPERATOR },
-  threads: { filters: BY_PARTICIPANT, get: PARTIES, list: PARTIES },
+  threads: { filters: buildParticipantFilters, get: PARTIES, list: PARTIES },
   messages: {
     filters: [
       ['threadId', '==', threadId],
       ['senderId', '==', owner.id],
     ],
+    descendingField: 'sentAt',
     list: PARTIES,
     create: OWNER,
   },
-  trails: { filters: BY_PARTICIPANT, get: PARTIES_AND_OPERATOR },
+  trails: { filters: buildParticipantFilters, get: PARTIES_AND_OPERATOR },
   locationPoints: { filters: [['bookingId', '==', booking.id]], list: PARTIES_AND_OPERATOR },
-  photos: { filters: BY_PARTICIPANT, list: PARTIES_AND_OPERATOR },
-  serviceNotes: { filters: BY_PARTICIPANT, list: PARTIES_AND_OPERATOR },
+  photos: { filters: buildParticipantFilters, list: PARTIES_AND_OPERATOR },
+  serviceNotes: { filters: buildParticipantFilters, list: PARTIES_AND_OPERATOR },
   incidents: { filters: [['reporterId', '==', owner.id]], get: OPERATOR, list: OWNER_AND_OPERATOR },
   chatExcerpts: { filters: [], get: OPERATOR },
   auditLog: { filters: [], list: OPERATOR },
@@ -99,12 +99,11 @@ const ACCESS_TABLE = {
 };
 
 function buildQuery(db, collectionName, participantId) {
-  const { filters } = ACCESS_TABLE[collectionName];
-  const conditions =
-    filters === BY_PARTICIPANT ? [[BY_PARTICIPANT, 'array-contains', participantId]] : filters;
-  return conditions
-    .reduce((query, condition) => query.where(...condition), db.collection(collectionName))
-    .limit(1);
+  const { filters, descendingField } = ACCESS_TABLE[collectionName];
+  const conditions = typeof filters === 'function' ? filters(participantId) : filters;
+  const collection = db.collection(collectionName);
+  const baseQuery = descendingField ? collection.orderBy(descendingField, 'desc') : collection;
+  return conditions.reduce((query, condition) => query.where(...condition), baseQuery).limit(1);
 }
 
 /** Returns data that a client could send: a stored message's `sentAt` is an Admin SDK timestamp. */

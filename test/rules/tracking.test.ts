@@ -7,7 +7,8 @@ import { HOUR_MS } from '../../domain/time';
 import { createRulesEnvironment } from '../support/rules';
 
 const POINT_COLLECTIONS = ['trails', 'locationPoints'];
-const FEED_COLLECTIONS = ['photos', 'serviceNotes'];
+const FEED_TIME_FIELDS = { photos: 'takenAt', serviceNotes: 'notedAt' };
+const FEED_COLLECTIONS = Object.keys(FEED_TIME_FIELDS);
 const ALL_COLLECTIONS = [...POINT_COLLECTIONS, ...FEED_COLLECTIONS];
 
 /** Creates a service of one hour with points, photos and notes. It is active unless `hoursSinceEnd` is given. */
@@ -28,7 +29,10 @@ async function setUpService(service, hoursSinceEnd = 0) {
       db.doc(`trails/${bookingId}`).get(),
       queryBooking('locationPoints').get(),
       ...FEED_COLLECTIONS.map((name) =>
-        queryBooking(name).where('participantIds', 'array-contains', participantId).get(),
+        queryBooking(name)
+          .where('participantIds', 'array-contains', participantId)
+          .orderBy(FEED_TIME_FIELDS[name], 'desc')
+          .get(),
       ),
     ]);
     return ALL_COLLECTIONS.filter((_, index) => results[index].status === 'fulfilled');
