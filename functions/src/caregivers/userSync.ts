@@ -11,7 +11,7 @@ import {
   getPublicUserFields,
 } from '../../../domain/newCaregiver';
 import { isStay, SERVICES } from '../../../domain/schedule';
-import { getEffectiveStatus } from '../../../domain/transitions';
+import { isBookingOpen } from '../../../domain/transitions';
 import { getHomeAddress, type User } from '../../../domain/user';
 import {
   editVerification,
@@ -58,8 +58,7 @@ async function hasOpenStay(
     .limit(OPEN_STAY_QUERY_LIMIT);
   const stays = await readQuery(query, transaction);
   return (
-    stays.length === OPEN_STAY_QUERY_LIMIT ||
-    stays.some((stay) => OPEN_STATUSES.includes(getEffectiveStatus(stay, clock.now())))
+    stays.length === OPEN_STAY_QUERY_LIMIT || stays.some((stay) => isBookingOpen(stay, clock.now()))
   );
 }
 

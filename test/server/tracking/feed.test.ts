@@ -69,7 +69,7 @@ describe('tracking.addPhoto', () => {
     const other = await setUpWalk(server);
     await expect(
       other.caregiver.call('tracking.addPhoto', { ...other.photo, bookingId }),
-    ).rejects.toMatchObject({ code: 'forbidden' });
+    ).rejects.toMatchObject({ code: 'notFound' });
   });
 });
 

@@ -88,9 +88,12 @@ describe('tracking.addPoints', () => {
     const { server, owner, bookingId } = await setUpService('walk');
     const otherCaregiver = await createUser(server, { roles: ['caregiver'] });
 
-    for (const caller of [owner, otherCaregiver]) {
+    for (const [caller, code] of [
+      [owner, 'forbidden'],
+      [otherCaregiver, 'notFound'],
+    ]) {
       await expect(sendPoints(caller.call, bookingId, [buildPointAt(0)])).rejects.toMatchObject({
-        code: 'forbidden',
+        code,
       });
     }
   });
