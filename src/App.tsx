@@ -8,6 +8,7 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { AppProviders } from './components/app/AppProviders';
 import { CrashBoundary } from './components/app/CrashBoundary';
 import { FullScreenMessage } from './components/app/FullScreenMessage';
+import { TabOwnershipGate } from './components/app/TabOwnershipGate';
 import { EmptyState } from './components/ui/EmptyState';
 import { commonText } from './i18n/common';
 import { SessionGate } from './navigation/SessionGate';
@@ -45,10 +46,12 @@ export function App({ children }: PropsWithChildren) {
   return (
     <AppProviders store={store} persistor={persistor} queryClient={queryClient}>
       <StatusBar style="light" />
-      <CrashBoundary>
-        {getConfiguration().firebase ? <SessionGate /> : <UnconfiguredMessage />}
-      </CrashBoundary>
-      {children}
+      <TabOwnershipGate persistor={persistor}>
+        <CrashBoundary>
+          {getConfiguration().firebase ? <SessionGate /> : <UnconfiguredMessage />}
+        </CrashBoundary>
+        {children}
+      </TabOwnershipGate>
     </AppProviders>
   );
 }

@@ -14,8 +14,14 @@ export function startExpoServer({ ports, bindHost }: Stack) {
     'expo',
     ['start', '--host', hostType, '--port', String(ports.app), 'dev'],
     {
-      // With CI set, Expo stops watching files.
-      env: { ...process.env, ...OFFLINE_ENV, CI: 'false' },
+      env: {
+        ...process.env,
+        ...OFFLINE_ENV,
+        // With CI set, Expo stops watching files.
+        CI: 'false',
+        // Metro cannot serve a lazy chunk from outside the project root, which is `dev/`.
+        EXPO_NO_METRO_LAZY: '1',
+      },
       preferLocal: true,
       stdio: ['ignore', 'inherit', 'inherit'],
       reject: false,
