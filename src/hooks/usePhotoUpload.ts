@@ -5,9 +5,7 @@ import type { MediaDirectory } from '../../domain/media';
 import { uploadMedia } from '../services/media';
 import type { PhotoSource, PreparedPhoto } from '../services/photoPicker';
 import { useUserId } from './useCurrentUser';
-import { usePhotoPicker } from './usePhotoPicker';
-
-const UPLOAD_MUTATION_KEY = ['photoUpload'];
+import { PHOTO_MUTATION_KEY, usePhotoPicker } from './usePhotoPicker';
 
 interface PendingUpload {
   photo: PreparedPhoto;
@@ -17,9 +15,9 @@ interface PendingUpload {
 /** Picks and uploads a form's photos. After a failure, `retry` sends the same photos again. */
 export function usePhotoUpload(directory: MediaDirectory, onUploaded: (urls: string[]) => void) {
   const userId = useUserId();
-  const pickPhotos = usePhotoPicker();
+  const { pickPhotos, isPreparing } = usePhotoPicker();
   const mutation = useMutation({
-    mutationKey: UPLOAD_MUTATION_KEY,
+    mutationKey: PHOTO_MUTATION_KEY,
     mutationFn: (uploads: PendingUpload[]) =>
       Promise.all(
         uploads.map(({ photo, fileId }) => uploadMedia(photo, { userId, directory, fileId })),
@@ -35,7 +33,7 @@ export function usePhotoUpload(directory: MediaDirectory, onUploaded: (urls: str
 
   return {
     pickAndUpload,
-    isUploading: mutation.isPending,
+    isUploading: isPreparing || mutation.isPending,
     error: mutation.error,
     retry: () => mutation.variables && mutation.mutate(mutation.variables),
   };
@@ -43,5 +41,5 @@ export function usePhotoUpload(directory: MediaDirectory, onUploaded: (urls: str
 
 /** A form must not be saved while this is true, or it would lose the photo. */
 export function useIsUploadingPhoto(): boolean {
-  return useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
+  return useIsMutating({ mutationKey: PHOTO_MUTATION_KEY }) > 0;
 }

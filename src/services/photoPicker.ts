@@ -10,7 +10,7 @@ const MAX_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.8;
 
 export type PhotoSource = 'camera' | 'frontCamera' | 'library';
-type PickedPhoto = ImagePicker.ImagePickerAsset;
+export type PickedPhoto = ImagePicker.ImagePickerAsset;
 
 /** A shrunk, upright JPEG with no metadata. */
 export interface PreparedPhoto extends MediaFile {
@@ -72,7 +72,7 @@ export async function preparePhotos(
   onRefused: (error: unknown) => void,
 ): Promise<PreparedPhoto[]> {
   const photos: PreparedPhoto[] = [];
-  // One at a time, because a decoded camera photo takes about 50 MB.
+  // One at a time, so that only one decoded photo is in memory.
   for (const picked of pickedPhotos) {
     await preparePhoto(picked).then((photo) => photos.push(photo), onRefused);
   }

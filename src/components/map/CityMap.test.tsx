@@ -1,7 +1,8 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { useState } from 'react';
+import { AppState, Platform } from 'react-native';
 
 import { animateToRegion } from '../../../test/jest/mapsMock';
 import { renderInApp } from '../../../test/jest/render';
@@ -74,4 +75,52 @@ test('a press on a marker is not a press on the map', async () => {
     nativeEvent: { action: 'marker-press', coordinate: REGION },
   });
   expect(onPress).not.toHaveBeenCalled();
+});
+
+function SelectableMarkers() {
+  const [selectedId, setSelectedId] = useState(null);
+  const markers = ['Mariana', 'Diego'].map((id) => ({
+    ...CAMERA.center,
+    id,
+    kind: 'price',
+    text: '$900',
+    label: id,
+    isSelected: id === selectedId,
+    onPress: () => setSelectedId(id),
+  }));
+  return <CityMap label="Mapa" camera={CAMERA} markers={markers} />;
+}
+
+test('when a marker changes, only Android also remounts the markers after it', async () => {
+  await renderInApp(<SelectableMarkers />);
+  const laterMarker = screen.getByLabelText('Diego');
+
+  fireEvent.press(screen.getByLabelText('Mariana'));
+
+  const isRemounted = screen.getByLabelText('Diego') !== laterMarker;
+  expect(isRemounted).toBe(Platform.OS === 'android');
+});
+
+function changeAppState(state) {
+  AppState.currentState = state;
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+}
+
+test('in the background, only iOS keeps the map mounted', async () => {
+  await renderMap();
+
+  changeAppState('background');
+
+  expect(screen.queryAllByTestId('map')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+});
+
+test("returns from the background to the user's last region", async () => {
+  await renderMap({ camera: null });
+  const region = { ...REGION, latitude: 19.35 };
+  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', region, { isGesture: true });
+
+  changeAppState('background');
+  changeAppState('active');
+
+  expect(screen.getByTestId('map').props.initialRegion.latitude).toBe(19.35);
 });

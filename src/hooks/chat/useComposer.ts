@@ -22,7 +22,7 @@ export function useComposer(threadId: string) {
   const text = useAppSelector((state) => state.chat.drafts[threadId] ?? '');
   const photos = useAppSelector((state) => state.chat.attachments[threadId] ?? NO_PHOTOS);
   const sendMessage = useSendMessage(threadId);
-  const pickPhotos = usePhotoPicker({ threadId });
+  const { pickPhotos } = usePhotoPicker({ threadId });
   const [isPicking, setIsPicking] = useState(false);
   // Sending waits for this, or a later text could overtake the photos.
   const [isStoringPhotos, setIsStoringPhotos] = useState(false);

@@ -17,7 +17,7 @@ const MAX_LIBRARY_PHOTOS = 6;
 
 export function QuickUpdates({ bookingId }: { bookingId: string }) {
   const dispatch = useAppDispatch();
-  const pickPhotos = usePhotoPicker({ bookingId });
+  const { pickPhotos, isPreparing } = usePhotoPicker({ bookingId });
   const { showToast, showError } = useToast();
 
   async function addPhotos(source: PhotoSource, limit: number) {
@@ -37,6 +37,7 @@ export function QuickUpdates({ bookingId }: { bookingId: string }) {
         <Button
           icon="camera"
           label={commonText.photo.take}
+          isLoading={isPreparing}
           onPress={() => addPhotos('camera', 1)}
           className="flex-1"
         />
