@@ -6,8 +6,6 @@ export const accountText = {
   form: {
     photo: 'Foto (opcional)',
     removePhoto: 'Quitar foto',
-    waitForPhoto: 'Espera a que termine de subir la foto.',
-    invalid: 'Falta completar o corregir un dato.',
     name: 'Nombre completo',
     nameHint: 'Los demás solo ven tu primer nombre y una inicial.',
     caregiverNameHint:

@@ -25,8 +25,6 @@ export const setupText = {
   submitted: 'Recibimos tu solicitud',
   keepApprovedHome: 'Conservar mi hogar aprobado',
   saved: 'Cambios guardados',
-  invalidForm: 'Revisa los datos marcados en rojo.',
-  uploading: 'Espera a que terminen de subir tus fotos.',
   editDetails: 'Editar mis datos',
   preview: {
     title: 'Vista previa',

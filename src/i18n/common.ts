@@ -9,6 +9,7 @@ export const commonText = {
   close: 'Cerrar',
   cancel: 'Cancelar',
   save: 'Guardar',
+  invalidForm: 'Revisa los datos marcados.',
   retry: 'Reintentar',
   loading: 'Cargando',
   showMore: 'Ver más',
@@ -46,6 +47,7 @@ export const commonText = {
   photo: {
     take: 'Tomar foto',
     choose: 'Elegir foto',
+    uploading: 'Espera a que terminen de subir tus fotos.',
     tooMany: (limit: number) =>
       `Solo se ${limit === 1 ? 'agregó' : 'agregaron'} ${formatCount(limit, 'foto')}: es el máximo.`,
   },

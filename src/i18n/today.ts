@@ -2,7 +2,7 @@ import type { AgendaEvent } from '../../domain/agenda';
 import type { Booking } from '../../domain/booking';
 import { toDay, toTimeOfDay, type Day, type Instant } from '../../domain/time';
 import { commonText } from './common';
-import { formatDateTime, formatDay, formatDuration, formatList } from './format';
+import { formatDateTime, formatDay, formatDuration } from './format';
 import { formatSchedule, formatUnits } from './schedule';
 
 const EVENT_NAMES: Record<AgendaEvent['kind'], string> = {
@@ -10,10 +10,6 @@ const EVENT_NAMES: Record<AgendaEvent['kind'], string> = {
   departure: 'Salida',
   walk: 'Inicio del paseo',
 };
-
-export function formatDogNames({ dogs }: Booking): string {
-  return formatList(dogs.map((dog) => dog.name));
-}
 
 export const todayText = {
   greeting: (firstName: string, today: Day) => `Hola, ${firstName} · ${formatDay(today)}`,

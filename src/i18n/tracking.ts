@@ -1,9 +1,7 @@
-import type { Booking } from '../../domain/booking';
 import { toDay, toTimeOfDay, type Instant } from '../../domain/time';
 import type { NoteKind } from '../../domain/tracking/feed';
 import type { TrackingMode } from '../../domain/tracking/trail';
-import { commonText } from './common';
-import { formatDateTime, formatDistance, formatList } from './format';
+import { formatDateTime, formatDistance } from './format';
 
 /** `18:30` for today, and `vie 15 ene, 18:30` for any other day. */
 export function formatMoment(instant: Instant, now: Instant): string {
@@ -13,11 +11,6 @@ export function formatMoment(instant: Instant, now: Instant): string {
 /** `640 m`, `1.8 km` */
 export function formatWalkDistance(distanceM: number): string {
   return formatDistance(distanceM, 10);
-}
-
-/** `Paseo de Canela y Max` */
-export function formatServiceTitle({ service, dogs }: Booking): string {
-  return `${commonText.services[service]} de ${formatList(dogs.map((dog) => dog.name))}`;
 }
 
 export const trackingText = {

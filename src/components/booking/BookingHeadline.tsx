@@ -1,19 +1,12 @@
 import { View } from 'react-native';
 
-import type { Booking } from '../../../domain/booking';
 import { getOtherParty } from '../../../domain/party';
-import { commonText } from '../../i18n/common';
-import { formatList } from '../../i18n/format';
+import { formatServiceAndDogs } from '../../i18n/bookingTitles';
 import { formatSchedule } from '../../i18n/schedule';
 import { AppText } from '../ui/AppText';
 import { Icon, SERVICE_ICONS } from '../ui/Icon';
 import { UserThumbnail } from '../ui/Thumbnail';
 import type { BookingViewProps } from './BookingLoader';
-
-/** `Hospedaje · Canela y Max` */
-export function formatServiceAndDogs({ service, dogs }: Pick<Booking, 'service' | 'dogs'>): string {
-  return `${commonText.services[service]} · ${formatList(dogs.map((dog) => dog.name))}`;
-}
 
 /** Identifies a booking to `party`: the other party, the service, the dogs and the dates. */
 export function BookingHeadline({ booking, party, now }: BookingViewProps) {

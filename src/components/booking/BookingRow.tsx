@@ -4,12 +4,13 @@ import type { Booking } from '../../../domain/booking';
 import { findParty } from '../../../domain/party';
 import { useUserId } from '../../hooks/useCurrentUser';
 import { useServerTime } from '../../hooks/useServerTime';
+import { formatServiceAndDogs } from '../../i18n/bookingTitles';
 import { formatMoneyShort } from '../../i18n/format';
 import { formatSchedule } from '../../i18n/schedule';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
 import { Chip } from '../ui/Chip';
-import { BookingHeadline, formatServiceAndDogs } from './BookingHeadline';
+import { BookingHeadline } from './BookingHeadline';
 import { describeStatus } from './BookingStatusChip';
 
 /** A caregiver sees the owner and their own earnings. Anyone else sees the caregiver and total. */

@@ -47,9 +47,7 @@ export function PhotoUploadButtons({
           onPress={() => pickAndUpload('library', limit)}
         />
       </View>
-      <ErrorNotice error={error}>
-        <Button variant="secondary" size="compact" label={commonText.retry} onPress={retry} />
-      </ErrorNotice>
+      <ErrorNotice error={error} onRetry={retry} />
     </View>
   );
 }

@@ -3,10 +3,8 @@ import { View } from 'react-native';
 import { getBoroughName, type BoroughId } from '../../../domain/boroughs';
 import type { PointLocation } from '../../../domain/place';
 import type { Resource } from '../../hooks/resource';
-import { commonText } from '../../i18n/common';
 import { placeText } from '../../i18n/places';
 import { Field } from '../form/Field';
-import { Button } from '../ui/Button';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { PillGroup } from '../ui/Pill';
 import { Spinner } from '../ui/Spinner';
@@ -26,16 +24,7 @@ export function BoroughChoice({ location, value, onChange }: BoroughChoiceProps)
   }
 
   if (!location.data && location.error) {
-    return (
-      <ErrorNotice error={location.error}>
-        <Button
-          variant="secondary"
-          size="compact"
-          label={commonText.retry}
-          onPress={location.retry}
-        />
-      </ErrorNotice>
-    );
+    return <ErrorNotice error={location.error} onRetry={location.retry} />;
   }
 
   const label = placeText.address.borough;

@@ -2,10 +2,8 @@ import { View } from 'react-native';
 
 import type { Place, PlacePrecision } from '../../../domain/place';
 import { useGeocodeResult } from '../../hooks/places/useGeocodeResult';
-import { commonText } from '../../i18n/common';
 import { placeText } from '../../i18n/places';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { Spinner } from '../ui/Spinner';
@@ -32,11 +30,7 @@ export function PlaceSuggestions({ query, onSelect }: PlaceSuggestionsProps) {
   const text = placeText.suggestions;
 
   if (error) {
-    return (
-      <ErrorNotice error={error}>
-        <Button variant="secondary" size="compact" label={commonText.retry} onPress={retry} />
-      </ErrorNotice>
-    );
+    return <ErrorNotice error={error} onRetry={retry} />;
   }
 
   if (result?.status === 'found') {

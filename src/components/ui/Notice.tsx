@@ -2,8 +2,10 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { commonText } from '../../i18n/common';
 import { describeError } from '../../i18n/errors';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from './tones';
 
@@ -42,11 +44,13 @@ export function Notice({
 }
 
 /** Renders nothing while `error` is null. */
-export function ErrorNotice({ error, children }: PropsWithChildren<{ error: unknown }>) {
+export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
   if (!error) return null;
   return (
     <Notice tone="danger" icon="alert-circle" text={describeError(error)}>
-      {children}
+      {onRetry && (
+        <Button variant="secondary" size="compact" label={commonText.retry} onPress={onRetry} />
+      )}
     </Notice>
   );
 }

@@ -13,7 +13,8 @@ import { useCareCard } from '../../../hooks/booking/useCareCard';
 import { useToast } from '../../../hooks/useToast';
 import { bookingText } from '../../../i18n/booking';
 import { careLocationText } from '../../../i18n/bookingCare';
-import { formatArea, formatList } from '../../../i18n/format';
+import { formatDogNames } from '../../../i18n/bookingTitles';
+import { formatArea } from '../../../i18n/format';
 import { openMapsApp } from '../../../services/mapsApp';
 
 /** What, when, for which dogs and where. The exact address comes from the care card. */
@@ -29,7 +30,7 @@ export function BookingFacts({ booking, party, now }: BookingViewProps) {
         <FactRow
           icon="paw"
           label={bookingText.dogs(booking.dogs.length)}
-          value={formatList(booking.dogs.map((dog) => dog.name))}
+          value={formatDogNames(booking)}
         />
         <CareLocationFact
           service={booking.service}

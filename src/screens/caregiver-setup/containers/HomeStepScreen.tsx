@@ -5,15 +5,16 @@ import type { HomeFacts } from '../../../../domain/caregiver';
 import { homeSchema } from '../../../../domain/contract/caregivers';
 import type { VerificationState } from '../../../../domain/verification';
 import { OwnCaregiverLoader } from '../../../components/caregiver/OwnCaregiverLoader';
+import { FormSaveButton } from '../../../components/form/SaveButton';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
+import { Page } from '../../../components/ui/Page';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { homeStepText as text, setupStepText } from '../../../i18n/caregiverSetup';
 import { HomeFactsFields, type HomeValues } from '../components/HomeFactsFields';
 import { HomePhotosField } from '../components/HomePhotosField';
 import { UserDetailCard } from './UserDetailCard';
-import { StepFormPage } from './StepFormPage';
 import { useStepSave } from './useStepSave';
 
 const { title } = setupStepText.home;
@@ -47,32 +48,28 @@ function HomeNotice({ profile, verification }: VerificationState) {
 
 function HomeForm({ profile, verification }: VerificationState) {
   const { homeAddress } = useCurrentUser();
-  const { control, handleSubmit, formState } = useZodForm<HomeValues, HomeValues>(homeSchema, {
+  const form = useZodForm<HomeValues, HomeValues>(homeSchema, {
     facts: verification.homeFacts ?? INITIAL_FACTS,
     photoUrls: verification.homePhotoUrls,
   });
-  const { saveStep, isSaving, reportInvalidForm } = useStepSave(
-    'caregivers.saveHome',
-    formState.isDirty,
-  );
+  const { saveStep, isSaving } = useStepSave('caregivers.saveHome', form.formState.isDirty);
 
   return (
-    <StepFormPage
+    <Page
       title={title}
-      isSaving={isSaving}
-      onSave={handleSubmit((home) => saveStep(home), reportInvalidForm)}
+      footer={<FormSaveButton form={form} isSaving={isSaving} onSave={saveStep} />}
     >
       <HomeNotice profile={profile} verification={verification} />
       <UserDetailCard icon="location-outline" label={text.addressLabel} value={homeAddress} />
       <Controller
-        control={control}
+        control={form.control}
         name="photoUrls"
         render={({ field: { value, onChange }, fieldState: { error } }) => (
           <HomePhotosField urls={value} error={error?.message} onChange={onChange} />
         )}
       />
-      <HomeFactsFields control={control} />
-    </StepFormPage>
+      <HomeFactsFields control={form.control} />
+    </Page>
   );
 }
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { isIdentityApproved, type Verification } from '../../../../domain/verification';
 import { OwnCaregiverLoader } from '../../../components/caregiver/OwnCaregiverLoader';
+import { SaveButton } from '../../../components/form/SaveButton';
 import { SupportButton } from '../../../components/SupportButton';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Notice } from '../../../components/ui/Notice';
@@ -11,7 +12,6 @@ import { identityStepText as text, setupStepText } from '../../../i18n/caregiver
 import { discardMedia } from '../../../services/media';
 import { IdentityPhotoCard } from '../components/IdentityPhotoCard';
 import { UserDetailCard } from './UserDetailCard';
-import { StepFormPage } from './StepFormPage';
 import { useStepSave } from './useStepSave';
 
 const { title } = setupStepText.identity;
@@ -49,17 +49,21 @@ function IdentityForm({ verification }: { verification: Verification }) {
     idPhoto.url && selfie.url ? { idPhotoUrl: idPhoto.url, selfieUrl: selfie.url } : null;
 
   return (
-    <StepFormPage
+    <Page
       title={title}
-      isSaving={isSaving}
-      disabledReason={photos ? null : text.photoMissing}
-      onSave={() => photos && saveStep(photos)}
+      footer={
+        <SaveButton
+          isSaving={isSaving}
+          disabledReason={photos ? null : text.photoMissing}
+          onSave={() => photos && saveStep(photos)}
+        />
+      }
     >
       <Notice icon="lock-closed" text={text.privacy} />
       <UserDetailCard icon="person-outline" label={text.nameLabel} value={name} />
       <IdentityPhotoCard kind="idPhoto" url={idPhoto.url} onUploaded={idPhoto.addUrls} />
       <IdentityPhotoCard kind="selfie" url={selfie.url} onUploaded={selfie.addUrls} />
-    </StepFormPage>
+    </Page>
   );
 }
 

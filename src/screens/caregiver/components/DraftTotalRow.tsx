@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
 import type { Quote } from '../../../../domain/booking';
-import { formatServiceAndDogs } from '../../../components/booking/BookingHeadline';
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
 import type { Resource } from '../../../hooks/resource';
 import { caregiverScreenText, summaryText } from '../../../i18n/bookingDraft';
 import { priceText } from '../../../i18n/bookingPrice';
+import { formatServiceAndDogs } from '../../../i18n/bookingTitles';
 import { describeError } from '../../../i18n/errors';
 import { formatMoneyShort } from '../../../i18n/format';
 import { formatSchedule } from '../../../i18n/schedule';

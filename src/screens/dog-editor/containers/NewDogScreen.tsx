@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { SaveButton } from '../../../components/account/SaveButton';
+import { FormSaveButton } from '../../../components/form/SaveButton';
 import { Page } from '../../../components/ui/Page';
 import { useUserId } from '../../../hooks/useCurrentUser';
 import { useDogs } from '../../../hooks/useDogs';
@@ -30,7 +30,7 @@ export function NewDogScreen() {
     <Page
       title={dogsText.add}
       footer={
-        <SaveButton
+        <FormSaveButton
           form={form}
           isSaving={creation.isPending}
           disabledReason={

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { Dog } from '../../../../domain/dog';
 import { pickChangedFields, type DogFormOutput } from '../../../../domain/dogForm';
-import { SaveButton } from '../../../components/account/SaveButton';
+import { FormSaveButton } from '../../../components/form/SaveButton';
 import { Button } from '../../../components/ui/Button';
 import { Page } from '../../../components/ui/Page';
 import { useConfirm } from '../../../hooks/useConfirm';
@@ -37,7 +37,7 @@ export function SavedDogEditor({ dog }: { dog: Dog }) {
   return (
     <Page
       title={dogsText.editTitle}
-      footer={<SaveButton form={form} isSaving={update.isPending} onSave={update.mutate} />}
+      footer={<FormSaveButton form={form} isSaving={update.isPending} onSave={update.mutate} />}
     >
       <DogFields control={form.control} />
       <Button

@@ -6,7 +6,7 @@ import {
   type DogFormOutput,
 } from '../../../../domain/dogForm';
 import { toDay } from '../../../../domain/time';
-import { useCloseForm } from '../../../hooks/account/useCloseForm';
+import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { formatDay } from '../../../i18n/format';

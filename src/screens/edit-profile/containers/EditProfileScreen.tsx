@@ -5,12 +5,12 @@ import { formatPhone } from '../../../../domain/phone';
 import { getHomeAddress } from '../../../../domain/user';
 import { isIdentityApproved } from '../../../../domain/verification';
 import { ProfileFields } from '../../../components/account/ProfileFields';
-import { SaveButton } from '../../../components/account/SaveButton';
+import { FormSaveButton } from '../../../components/form/SaveButton';
 import { Page } from '../../../components/ui/Page';
-import { useCloseForm } from '../../../hooks/account/useCloseForm';
 import { useProfileForm } from '../../../hooks/account/useProfileForm';
 import { useOwnCaregiverProfile } from '../../../hooks/caregiver/useOwnCaregiver';
 import { useActionMutation } from '../../../hooks/useActionMutation';
+import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { accountText } from '../../../i18n/account';
@@ -48,7 +48,9 @@ export function EditProfileScreen() {
   return (
     <Page
       title={text.title}
-      footer={<SaveButton form={form} isSaving={updateProfile.isPending} onSave={saveProfile} />}
+      footer={
+        <FormSaveButton form={form} isSaving={updateProfile.isPending} onSave={saveProfile} />
+      }
     >
       <ProfileFields
         form={form}

@@ -5,14 +5,12 @@ import { AppText } from '../../../components/ui/AppText';
 import { PressableCard } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { UserThumbnail } from '../../../components/ui/Thumbnail';
-import { commonText } from '../../../i18n/common';
-import { formatList } from '../../../i18n/format';
+import { formatServiceAndDogs } from '../../../i18n/bookingTitles';
 import { ownerHomeText } from '../../../i18n/ownerHome';
 
 export function BookAgainCard({ booking, onPress }: { booking: Booking; onPress: () => void }) {
   const { displayName, photoUrl } = booking.caregiver;
-  const dogNames = formatList(booking.dogs.map((dog) => dog.name));
-  const details = `${commonText.services[booking.service]} · ${dogNames}`;
+  const details = formatServiceAndDogs(booking);
 
   return (
     <PressableCard

@@ -4,8 +4,8 @@ import { CAREGIVER_SETUP_PATH } from '../../../../domain/links';
 import { PARTIES } from '../../../../domain/party';
 import { ProfileFields } from '../../../components/account/ProfileFields';
 import { RoleChoiceField } from '../../../components/account/RoleChoiceField';
-import { SaveButton } from '../../../components/account/SaveButton';
 import { SignOutButton } from '../../../components/account/SignOutButton';
+import { FormSaveButton } from '../../../components/form/SaveButton';
 import { Page } from '../../../components/ui/Page';
 import { useProfileForm } from '../../../hooks/account/useProfileForm';
 import { useActionMutation } from '../../../hooks/useActionMutation';
@@ -35,7 +35,7 @@ export function ProfileSetupScreen() {
       subtitle={text.subtitle}
       showBack={false}
       footer={
-        <SaveButton
+        <FormSaveButton
           label={text.submit}
           form={form}
           isSaving={createProfile.isPending || createProfile.isSuccess}

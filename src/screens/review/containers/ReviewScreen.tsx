@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { canReviewBooking } from '../../../../domain/booking';
 import { AppError } from '../../../../domain/errors';
 import { getOtherParty } from '../../../../domain/party';
-import { formatServiceAndDogs } from '../../../components/booking/BookingHeadline';
 import { BookingLoader, type BookingViewProps } from '../../../components/booking/BookingLoader';
 import { BookingMessagePage } from '../../../components/booking/BookingMessagePage';
 import { StarPicker } from '../../../components/booking/StarPicker';
@@ -18,6 +17,7 @@ import { useReviewForm } from '../../../hooks/booking/useReviewForm';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { reviewText } from '../../../i18n/bookingFeedback';
 import { getFirstName } from '../../../i18n/bookingStatus';
+import { formatServiceAndDogs } from '../../../i18n/bookingTitles';
 import { commonText } from '../../../i18n/common';
 import { describeError } from '../../../i18n/errors';
 

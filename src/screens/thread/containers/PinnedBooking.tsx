@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { OPEN_STATUSES } from '../../../../domain/booking';
 import { buildThreadId } from '../../../../domain/chat/thread';
 import type { Party } from '../../../../domain/party';
-import { getEffectiveStatus } from '../../../../domain/transitions';
+import { isBookingOpen } from '../../../../domain/transitions';
 import { BookingStatusChip } from '../../../components/booking/BookingStatusChip';
 import { LiveServiceLink } from '../../../components/tracking/LiveServiceLink';
 import { AppText } from '../../../components/ui/AppText';
@@ -20,9 +19,7 @@ export function PinnedBooking({ threadId, party }: { threadId: string; party: Pa
   const navigation = useNavigation();
   const now = useServerTime();
   const bookings = (useOpenBookings(party).data ?? []).filter(
-    (booking) =>
-      buildThreadId(booking) === threadId &&
-      OPEN_STATUSES.includes(getEffectiveStatus(booking, now)),
+    (booking) => buildThreadId(booking) === threadId && isBookingOpen(booking, now),
   );
   const booking = bookings.find(({ status }) => status === 'active') ?? bookings[0];
 

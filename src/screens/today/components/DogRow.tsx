@@ -5,8 +5,8 @@ import { AppText } from '../../../components/ui/AppText';
 import { PressableCard } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { DogThumbnail } from '../../../components/ui/Thumbnail';
+import { formatDogNames } from '../../../i18n/bookingTitles';
 import { commonText } from '../../../i18n/common';
-import { formatDogNames } from '../../../i18n/today';
 
 interface DogRowProps {
   booking: Booking;

@@ -1,11 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation, type NavigationAction } from '@react-navigation/native';
 
-import { useDiscardConfirmation } from '../useDiscardConfirmation';
-import { useIsUploadingPhoto } from '../usePhotoUpload';
-import { useToast } from '../useToast';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useIsUploadingPhoto } from './usePhotoUpload';
+import { useToast } from './useToast';
 
 /** Guards a form's unsaved changes, and returns the function that closes it after a save. */
-export function useCloseForm(hasUnsavedChanges: boolean) {
+export function useCloseForm(
+  hasUnsavedChanges: boolean,
+  closeAction: NavigationAction = CommonActions.goBack(),
+) {
   const navigation = useNavigation();
   const { showToast } = useToast();
   const isUploadingPhoto = useIsUploadingPhoto();
@@ -15,6 +18,6 @@ export function useCloseForm(hasUnsavedChanges: boolean) {
     showToast({ text: successMessage });
     allowLeaving();
     // The user may have left during a slow save.
-    if (navigation.isFocused()) navigation.goBack();
+    if (navigation.isFocused()) navigation.dispatch(closeAction);
   };
 }
