@@ -68,7 +68,7 @@ export const accountText = {
     sharingWarning: 'Tienes un servicio en curso: dejarás de compartir tu ubicación.',
     unsentTitle: 'Tienes envíos pendientes',
     unsentMessage(itemCount: number, pointCount: number) {
-      const items = formatCount(itemCount, 'mensaje, foto o aviso', 'mensajes, fotos o avisos');
+      const items = formatCount(itemCount, 'mensaje, foto o nota', 'mensajes, fotos o notas');
       const points = `${formatCount(pointCount, 'punto')} de ubicación`;
       const unsent = [...(itemCount > 0 ? [items] : []), ...(pointCount > 0 ? [points] : [])];
       return `Falta enviar ${formatList(unsent)}. Si cierras sesión ahora, lo pendiente se perderá.`;
@@ -82,7 +82,7 @@ export const accountText = {
       'Tu nombre, teléfono, correo y dirección',
       'Tus perros y sus cuidados',
       'Tus fotos, tu identificación y tu selfie',
-      'Tus conversaciones, recorridos y favoritos',
+      'Tus chats, recorridos y favoritos',
     ],
     keptTitle: 'Qué se conserva, sin tus datos',
     kept: ['Las fechas y los montos de tus reservas y pagos', 'Las estrellas que diste'],

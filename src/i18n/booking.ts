@@ -81,7 +81,7 @@ export const bookingListText = {
       past: 'Aquí quedarán los servicios que termines.',
     },
   },
-  emptyActions: { owner: 'Buscar cuidado', caregiver: 'Abrir mi calendario' },
+  emptyActions: { owner: 'Buscar cuidado', caregiver: 'Ver mi calendario' },
   otherRole: {
     owner: (count: number) => `Ver ${formatCount(count, 'reserva')} de tus perros`,
     caregiver: (count: number) => `Ver ${formatCount(count, 'reserva')} de perros que cuidas`,

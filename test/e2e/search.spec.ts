@@ -168,6 +168,6 @@ test('a favorite saved in the results shows on Inicio', async ({ server, openApp
   await page.getByRole('tab', { name: 'Inicio' }).click();
 
   await expect(page.getByRole('heading', { name: 'Tus favoritos' })).toBeVisible();
-  // One on the nearby rail, and one on the favorites rail.
+  // One on the nearby carousel, and one on the favorites carousel.
   await expect(page.getByRole('button', { name: 'Quitar a Diego R. de favoritos' })).toHaveCount(2);
 });

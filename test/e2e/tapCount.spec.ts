@@ -19,7 +19,7 @@ test.beforeEach(() => advanceClock(toInstant(TODAY, '09:00') - Date.now()));
 
 /** Counts the taps that the page itself receives during `performSteps`. */
 async function countTaps(page: Page, performSteps: () => Promise<unknown>) {
-  // Once a rail has loaded, the app knows the server's time.
+  // Once a carousel has loaded, the app knows the server's time.
   await expect(page.getByRole('button', { name: /desde \$440/ })).toBeVisible();
 
   const counter = await page.evaluateHandle(() => {

@@ -36,7 +36,7 @@ export function MonthCalendar({
   const [month, setMonth] = useState(toMonthStart(initialDay));
   const { weeksList } = useCalendar({ calendarMonthId: month, calendarFirstDayOfWeek: 'monday' });
   const lastDay = addDays(today, LIMITS.calendarDays);
-  const shiftMonth = (monthCount: number) =>
+  const changeMonth = (monthCount: number) =>
     setMonth(toDateId(addMonths(parseISO(month), monthCount)));
 
   return (
@@ -46,7 +46,7 @@ export function MonthCalendar({
           icon="chevron-back"
           label={commonText.calendar.previousMonth}
           disabled={month <= toMonthStart(today)}
-          onPress={() => shiftMonth(-1)}
+          onPress={() => changeMonth(-1)}
         />
         <AppText variant="bodyStrong" aria-live="polite" className="capitalize">
           {formatDay(month, 'MMMM yyyy')}
@@ -55,7 +55,7 @@ export function MonthCalendar({
           icon="chevron-forward"
           label={commonText.calendar.nextMonth}
           disabled={month >= toMonthStart(lastDay)}
-          onPress={() => shiftMonth(1)}
+          onPress={() => changeMonth(1)}
         />
       </View>
 

@@ -4,7 +4,7 @@ import type { ErrorMessages } from './types';
 
 export const chatErrors: ErrorMessages<ChatErrorCode> = {
   blocked: 'No es posible contactar a esta persona.',
-  caregiverInactive: 'Este chat está en pausa porque el perfil de cuidador no está activo.',
+  caregiverInactive: 'Este chat está en pausa porque el perfil de cuidado no está activo.',
   awaitingReply: `Ya enviaste ${LIMITS.unansweredMessages} mensajes sin respuesta. Podrás seguir cuando te conteste o cuando envíes una solicitud.`,
   selfMessage: 'No puedes enviar mensajes a tu propia cuenta.',
   ownerMustWriteFirst: 'Podrás escribirle cuando te mande un mensaje o una solicitud.',

@@ -7,7 +7,7 @@ import { PartyContacts } from '../../../components/admin/PartyContacts';
 import { SubjectAuditLog } from '../../../components/admin/SubjectAuditLog';
 import { TwoColumns } from '../../../components/admin/TwoColumns';
 import { BookingTimeline } from '../../../components/booking/BookingTimeline';
-import { PriceBreakdown } from '../../../components/booking/PriceBreakdown';
+import { QuotePriceCard } from '../../../components/booking/QuotePriceCard';
 import { LiveServiceLink } from '../../../components/tracking/LiveServiceLink';
 import { AppText } from '../../../components/ui/AppText';
 import { LinkRow } from '../../../components/ui/LinkRow';
@@ -79,7 +79,7 @@ export function BookingRecords({ booking }: { booking: Booking }) {
         <>
           <Payments bookingId={booking.id} />
           <Section title={text.price}>
-            <PriceBreakdown quote={booking} />
+            <QuotePriceCard quote={booking} />
           </Section>
           <Section title={text.timeline}>
             <BookingTimeline booking={booking} />

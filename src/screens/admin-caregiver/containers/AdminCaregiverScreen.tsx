@@ -6,7 +6,7 @@ import { LinkRow } from '../../../components/ui/LinkRow';
 import { Page } from '../../../components/ui/Page';
 import { ResourceView } from '../../../components/ui/ResourceView';
 import { adminCaregiverText as text } from '../../../i18n/adminCaregivers';
-import { ContactCard } from '../components/ContactCard';
+import { CaregiverContactCard } from '../components/CaregiverContactCard';
 import { OpenBookings } from './OpenBookings';
 import { SuspensionButton } from './SuspensionButton';
 import { useCaregiverRecord } from './useCaregiverRecord';
@@ -24,7 +24,7 @@ export function AdminCaregiverScreen({ route }: StaticScreenProps<{ caregiverId:
       <ResourceView resource={record}>
         {({ user, profile, verification }) => (
           <>
-            <ContactCard user={user} profile={profile} />
+            <CaregiverContactCard user={user} profile={profile} />
             {verification.status === 'pending' && (
               <LinkRow
                 tone="warning"

@@ -1,5 +1,5 @@
 import type { CaregiverProfile } from '../../../../domain/caregiver';
-import { AdminBookingRow } from '../../../components/admin/AdminBookingRow';
+import { OperatorBookingRow } from '../../../components/admin/OperatorBookingRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Notice } from '../../../components/ui/Notice';
 import { ResourceView } from '../../../components/ui/ResourceView';
@@ -21,7 +21,7 @@ export function OpenBookings({ profile }: { profile: CaregiverProfile }) {
             <>
               {profile.suspended && <Notice tone="warning" text={text.suspendedBookings} />}
               {bookings.map((booking) => (
-                <AdminBookingRow key={booking.id} booking={booking} />
+                <OperatorBookingRow key={booking.id} booking={booking} />
               ))}
             </>
           )

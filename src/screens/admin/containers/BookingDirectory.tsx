@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { parseBookingLookup, type BookingLookup } from '../../../../domain/bookingLookup';
-import { AdminBookingRow } from '../../../components/admin/AdminBookingRow';
+import { OperatorBookingRow } from '../../../components/admin/OperatorBookingRow';
 import { TextField } from '../../../components/form/TextField';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -20,7 +20,10 @@ function LookupResults({ reference, bookingId }: BookingLookup) {
     <ResourceView resource={resource}>
       {() =>
         matches.length > 0 ? (
-          <CardGrid items={matches} renderItem={(match) => <AdminBookingRow booking={match} />} />
+          <CardGrid
+            items={matches}
+            renderItem={(match) => <OperatorBookingRow booking={match} />}
+          />
         ) : (
           <EmptyState icon="search" title={text.notFoundTitle} text={text.notFoundText} />
         )

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { BOOKING_STATUSES, type BookingStatus } from '../../../../domain/booking';
 import { BOOKING_COUNT_LIMIT } from '../../../../domain/contract/adminBookings';
-import { AdminBookingRow } from '../../../components/admin/AdminBookingRow';
+import { OperatorBookingRow } from '../../../components/admin/OperatorBookingRow';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { PillGroup } from '../../../components/ui/Pill';
 import { useActionQuery } from '../../../hooks/useActionQuery';
@@ -29,7 +29,7 @@ export function BookingsByStatus() {
       <PagedList
         key={status}
         createSource={(cursor) => createBookingPageSource(status, cursor)}
-        renderItem={(booking) => <AdminBookingRow booking={booking} />}
+        renderItem={(booking) => <OperatorBookingRow booking={booking} />}
         emptyState={<EmptyState icon="calendar" title={text.emptyTitle} text={text.emptyText} />}
       />
     </>

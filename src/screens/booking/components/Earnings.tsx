@@ -1,6 +1,6 @@
 import { OPEN_STATUSES, type Booking, type BookingStatus } from '../../../../domain/booking';
 import { TotalRow } from '../../../components/booking/AmountRow';
-import { DogPriceLines } from '../../../components/booking/PriceBreakdown';
+import { DogPriceLines } from '../../../components/booking/QuotePriceCard';
 import { Card } from '../../../components/ui/Card';
 import { Section } from '../../../components/ui/Section';
 import { priceText } from '../../../i18n/bookingPrice';

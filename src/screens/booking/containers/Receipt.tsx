@@ -1,6 +1,6 @@
 import type { Booking } from '../../../../domain/booking';
 import { wasAccepted } from '../../../../domain/bookingFlow/nextAction';
-import { PriceBreakdown } from '../../../components/booking/PriceBreakdown';
+import { QuotePriceCard } from '../../../components/booking/QuotePriceCard';
 import { AppText } from '../../../components/ui/AppText';
 import { Section } from '../../../components/ui/Section';
 import { useListener } from '../../../hooks/useListener';
@@ -15,7 +15,7 @@ export function Receipt({ booking }: { booking: Booking }) {
 
   return (
     <Section title={isPaid ? receiptText.title : priceText.title}>
-      <PriceBreakdown quote={booking}>
+      <QuotePriceCard quote={booking}>
         {charges.data?.map((payment) => (
           <ChargeLines key={payment.id} payment={payment} />
         ))}
@@ -24,7 +24,7 @@ export function Receipt({ booking }: { booking: Booking }) {
             {receiptText.loadFailed}
           </AppText>
         )}
-      </PriceBreakdown>
+      </QuotePriceCard>
     </Section>
   );
 }

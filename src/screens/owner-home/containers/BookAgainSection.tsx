@@ -4,7 +4,7 @@ import { Section } from '../../../components/ui/Section';
 import { useBookAgain } from '../../../hooks/booking/useBookAgain';
 import { ownerHomeText } from '../../../i18n/ownerHome';
 import { BookAgainCard } from '../components/BookAgainCard';
-import { Rail } from '../components/Rail';
+import { Carousel } from '../components/Carousel';
 
 export function BookAgainSection({ pastBookings }: { pastBookings: Booking[] }) {
   const bookAgain = useBookAgain();
@@ -13,7 +13,7 @@ export function BookAgainSection({ pastBookings }: { pastBookings: Booking[] }) 
 
   return (
     <Section title={ownerHomeText.bookAgain.title}>
-      <Rail
+      <Carousel
         items={bookings}
         getKey={(booking) => booking.id}
         renderItem={(booking) => (

@@ -7,8 +7,8 @@ import { useRefetchOnFocus } from '../../../hooks/search/useRefetchOnFocus';
 import { useSearchLocation } from '../../../hooks/search/useSearchLocation';
 import { useActionQuery } from '../../../hooks/useActionQuery';
 import { ownerHomeText } from '../../../i18n/ownerHome';
-import { RailSkeleton } from '../components/RailSkeleton';
-import { PreviewRail } from './PreviewRail';
+import { CarouselSkeleton } from '../components/CarouselSkeleton';
+import { PreviewCarousel } from './PreviewCarousel';
 
 const ACTION = 'search.listByIds';
 
@@ -21,7 +21,7 @@ export function FavoritesSection() {
   });
   useRefetchOnFocus(ACTION);
 
-  // Each heart changes the query. The last answer stays up meanwhile, so the rail does not flash.
+  // Each heart changes the query. The last answer stays up meanwhile, so the carousel does not flash.
   const [lastPreviews, setLastPreviews] = useState(favorites.data);
   if (favorites.data && favorites.data !== lastPreviews) setLastPreviews(favorites.data);
   const previews = lastPreviews?.filter(({ caregiver }) =>
@@ -31,8 +31,8 @@ export function FavoritesSection() {
   if (favoriteIds.length === 0 || previews?.length === 0) return null;
   return (
     <Section title={ownerHomeText.favorites}>
-      <ResourceView resource={{ ...favorites, data: previews }} skeleton={<RailSkeleton />}>
-        {(data) => <PreviewRail previews={data} />}
+      <ResourceView resource={{ ...favorites, data: previews }} skeleton={<CarouselSkeleton />}>
+        {(data) => <PreviewCarousel previews={data} />}
       </ResourceView>
     </Section>
   );

@@ -11,8 +11,8 @@ import { useSearchLocation } from '../../../hooks/search/useSearchLocation';
 import { useActionQuery } from '../../../hooks/useActionQuery';
 import { ownerHomeText } from '../../../i18n/ownerHome';
 import { searchText } from '../../../i18n/search';
-import { RailSkeleton } from '../components/RailSkeleton';
-import { PreviewRail } from './PreviewRail';
+import { CarouselSkeleton } from '../components/CarouselSkeleton';
+import { PreviewCarousel } from './PreviewCarousel';
 
 const ACTION = 'search.listNearby';
 const text = ownerHomeText.nearby;
@@ -43,10 +43,10 @@ export function NearbySection({ onEditLocation }: { onEditLocation: () => void }
       title={isHome ? text.title : text.titleElsewhere}
       action={nearby.data?.length ? showAllButton : null}
     >
-      <ResourceView resource={nearby} skeleton={<RailSkeleton />}>
+      <ResourceView resource={nearby} skeleton={<CarouselSkeleton />}>
         {(previews) =>
           previews.length > 0 ? (
-            <PreviewRail previews={previews} />
+            <PreviewCarousel previews={previews} />
           ) : (
             <EmptyState icon="home" title={text.emptyTitle} text={text.emptyText}>
               <Button

@@ -13,7 +13,7 @@ import { Skeleton } from '../../../components/ui/Skeleton';
 import { useBookingNavigation } from '../../../hooks/booking/useBookingNavigation';
 import { useOpenThread } from '../../../hooks/chat/useOpenThread';
 import { paymentText } from '../../../i18n/bookingPrice';
-import { RequestStatus } from '../components/RequestStatus';
+import { AcceptanceStatus } from '../components/AcceptanceStatus';
 import { PaymentFooter } from './PaymentFooter';
 
 function PaymentPage({ booking, party, now }: BookingViewProps) {
@@ -51,7 +51,7 @@ function PaymentPage({ booking, party, now }: BookingViewProps) {
 
   return (
     <Page title={paymentText.title} footer={<PaymentFooter booking={booking} />}>
-      <RequestStatus
+      <AcceptanceStatus
         booking={booking}
         now={now}
         onOpenChat={() => openThread(booking, booking.caregiver)}

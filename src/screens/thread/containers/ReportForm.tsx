@@ -20,7 +20,13 @@ const REASON_OPTIONS = REPORT_REASONS.map((value) => ({
   label: REPORT_REASON_LABELS[value],
 }));
 
-export function ReportForm({ threadId, onSent }: { threadId: string; onSent: () => void }) {
+interface ReportFormProps {
+  threadId: string;
+  onHasCommentChange: (hasComment: boolean) => void;
+  onSent: () => void;
+}
+
+export function ReportForm({ threadId, onHasCommentChange, onSent }: ReportFormProps) {
   const { showToast } = useToast();
   const { control, handleSubmit } = useZodForm(reportSchema, { comment: '' });
   const { field: reason, fieldState: reasonState } = useController({ control, name: 'reason' });
@@ -49,6 +55,7 @@ export function ReportForm({ threadId, onSent }: { threadId: string; onSent: () 
         control={control}
         name="comment"
         label={commonText.optional(text.comment)}
+        onChange={({ nativeEvent }) => onHasCommentChange(nativeEvent.text !== '')}
       />
       <ErrorNotice error={report.error} />
       <Button

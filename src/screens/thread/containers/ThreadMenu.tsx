@@ -30,6 +30,7 @@ export function ThreadMenu(props: ThreadMenuProps) {
   const threadId = buildThreadId(partyIds);
   const { dogs, shareDog } = useDogSharing(threadId, party);
   const [step, setStep] = useState<'options' | 'block' | 'report'>('options');
+  const [hasReportComment, setHasReportComment] = useState(false);
   const titles = {
     options: menu.title,
     block: block.title(counterpartName),
@@ -46,7 +47,7 @@ export function ThreadMenu(props: ThreadMenuProps) {
   }
 
   return (
-    <Sheet title={titles[step]} onClose={onClose}>
+    <Sheet title={titles[step]} hasUnsavedChanges={hasReportComment} onClose={onClose}>
       {step === 'options' && (
         <>
           {party === 'owner' && (
@@ -99,7 +100,9 @@ export function ThreadMenu(props: ThreadMenuProps) {
           <Button variant="secondary" label={commonText.cancel} onPress={onClose} />
         </>
       )}
-      {step === 'report' && <ReportForm threadId={threadId} onSent={onClose} />}
+      {step === 'report' && (
+        <ReportForm threadId={threadId} onHasCommentChange={setHasReportComment} onSent={onClose} />
+      )}
     </Sheet>
   );
 }

@@ -9,7 +9,7 @@ import { Button } from '../../../components/ui/Button';
 import { Section } from '../../../components/ui/Section';
 import { todayText as text } from '../../../i18n/today';
 import { DogRow } from '../components/DogRow';
-import { RequestCard } from './RequestCard';
+import { IncomingRequestCard } from './IncomingRequestCard';
 
 const MAX_UPCOMING_COUNT = 3;
 
@@ -41,7 +41,7 @@ export function AgendaSections({ agenda, now }: { agenda: Agenda; now: Instant }
       {requests.length > 0 && (
         <Section title={text.requests(requests.length)}>
           {requests.map((booking) => (
-            <RequestCard key={booking.id} booking={booking} now={now} />
+            <IncomingRequestCard key={booking.id} booking={booking} now={now} />
           ))}
         </Section>
       )}

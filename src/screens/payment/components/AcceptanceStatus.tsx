@@ -12,7 +12,7 @@ import { bookingText } from '../../../i18n/booking';
 import { paymentText } from '../../../i18n/bookingPrice';
 import { getFirstName } from '../../../i18n/bookingStatus';
 
-interface RequestStatusProps {
+interface AcceptanceStatusProps {
   booking: Booking;
   now: Instant;
   onOpenChat: () => void;
@@ -20,7 +20,12 @@ interface RequestStatusProps {
 }
 
 /** Whether the caregiver has accepted, and by when the next step is due. */
-export function RequestStatus({ booking, now, onOpenChat, onOpenBooking }: RequestStatusProps) {
+export function AcceptanceStatus({
+  booking,
+  now,
+  onOpenChat,
+  onOpenBooking,
+}: AcceptanceStatusProps) {
   const isAccepted = booking.status === 'accepted';
   return (
     <>

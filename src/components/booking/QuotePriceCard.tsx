@@ -21,7 +21,7 @@ export function DogPriceLines({ quote }: { quote: Quote }) {
 }
 
 /** A line per dog, the fee and the total. `children` follow the total. */
-export function PriceBreakdown({ quote, children }: PropsWithChildren<{ quote: Quote }>) {
+export function QuotePriceCard({ quote, children }: PropsWithChildren<{ quote: Quote }>) {
   return (
     <Card className="gap-3">
       <DogPriceLines quote={quote} />

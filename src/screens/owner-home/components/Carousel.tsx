@@ -3,14 +3,14 @@ import { FlatList, View } from 'react-native';
 
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 
-interface RailProps<Item> {
+interface CarouselProps<Item> {
   items: Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
 }
 
 /** A row of cards that scrolls sideways, under the page's gutters. */
-export function Rail<Item>({ items, getKey, renderItem }: RailProps<Item>) {
+export function Carousel<Item>({ items, getKey, renderItem }: CarouselProps<Item>) {
   // A mouse cannot swipe, so a wide window keeps the scrollbar.
   const isWide = useIsWideLayout();
   return (

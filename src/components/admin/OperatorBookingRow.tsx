@@ -5,7 +5,7 @@ import type { Booking } from '../../../domain/booking';
 import { BookingRow } from '../booking/BookingRow';
 import { AppText } from '../ui/AppText';
 
-export function AdminBookingRow({ booking }: { booking: Booking }) {
+export function OperatorBookingRow({ booking }: { booking: Booking }) {
   const navigation = useNavigation();
   return (
     <View className="gap-1">

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { CaregiverPreview } from '../../../../domain/search/preview';
 import { useFavorites } from '../../../hooks/search/useFavorites';
 import { PreviewCard } from '../components/PreviewCard';
-import { Rail } from '../components/Rail';
+import { Carousel } from '../components/Carousel';
 
-export function PreviewRail({ previews }: { previews: CaregiverPreview[] }) {
+export function PreviewCarousel({ previews }: { previews: CaregiverPreview[] }) {
   const navigation = useNavigation();
   const { favoriteIds, toggleFavorite } = useFavorites();
 
@@ -22,7 +22,7 @@ export function PreviewRail({ previews }: { previews: CaregiverPreview[] }) {
   }
 
   return (
-    <Rail
+    <Carousel
       items={previews}
       getKey={({ caregiver }) => caregiver.caregiverId}
       renderItem={renderPreview}

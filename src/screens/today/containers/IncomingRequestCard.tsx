@@ -20,7 +20,7 @@ import { formatArea, formatMoneyShort } from '../../../i18n/format';
 import { todayText as text } from '../../../i18n/today';
 
 /** Everything that a caregiver needs in order to answer, without opening the booking. */
-export function RequestCard({ booking, now }: { booking: Booking; now: Instant }) {
+export function IncomingRequestCard({ booking, now }: { booking: Booking; now: Instant }) {
   const navigation = useNavigation();
   const openThread = useOpenThread();
   const { owner, ownerId, caregiverId } = booking;

@@ -14,7 +14,7 @@ import { UserThumbnail } from '../../../components/ui/Thumbnail';
 import { adminCaregiverText as text } from '../../../i18n/adminCaregivers';
 import { AddressRow } from './AddressRow';
 
-export function ContactCard({ user, profile }: { user: User; profile: CaregiverProfile }) {
+export function CaregiverContactCard({ user, profile }: { user: User; profile: CaregiverProfile }) {
   return (
     <Card className="gap-4">
       <View className="flex-row items-center gap-3">

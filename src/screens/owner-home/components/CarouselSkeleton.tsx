@@ -4,7 +4,7 @@ import { commonText } from '../../../i18n/common';
 
 const CARD_COUNT = 3;
 
-export function RailSkeleton() {
+export function CarouselSkeleton() {
   return (
     <View
       accessible
