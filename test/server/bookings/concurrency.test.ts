@@ -43,3 +43,13 @@ test("of four simultaneous requests for one dog's dates, three are admitted", as
 
   expect(outcomes.toSorted()).toEqual(['ok', 'ok', 'ok', 'tooManyOverlappingRequests']);
 });
+
+test('a request that races the payment of an overlapping one does not stay open', async () => {
+  const { owner, buildRequest, createBooking, payBooking, readCollection } = await createScenario();
+  const bookingId = await createBooking('accepted');
+
+  await collectOutcomes([payBooking(bookingId), owner.call('bookings.request', buildRequest())]);
+
+  const statuses = (await readCollection('bookings')).map(({ status }) => status);
+  expect(statuses.filter((status) => status !== 'cancelled')).toEqual(['paid']);
+});
