@@ -11,8 +11,11 @@ function buildThreadChanges(booking: Booking, now: Instant) {
   switch (booking.status) {
     case 'requested': {
       const id = buildThreadId(booking);
-      return { id, ownerId, caregiverId, participantIds, owner, caregiver, hasBooking: true };
+      return { id, ownerId, caregiverId, participantIds, owner, caregiver };
     }
+    // Not at the request, which an owner could send just to lift the message limit.
+    case 'accepted':
+      return { hasBooking: true };
     case 'paid':
       return { paidBookingIds: FieldValue.arrayUnion(booking.id) };
     case 'cancelled':

@@ -43,6 +43,9 @@ export const submitReview: Handler<'bookings.submitReview'> = (
     if (!isInFeedbackWindow(booking, unit.now)) throw new AppError('feedbackWindowClosed');
 
     const targetRole = getOtherParty(party);
+    const targetId = getPartyId(booking, targetRole);
+    // Comments about a user are erased with their account, so none is stored afterwards.
+    const hasTarget = (await loadDocument(unit, 'users', targetId)) !== null;
     const review: Review = {
       id: buildReviewId(bookingId, caller.id),
       publicId: randomUUID(),
@@ -50,10 +53,10 @@ export const submitReview: Handler<'bookings.submitReview'> = (
       service: booking.service,
       authorId: caller.id,
       authorName: toDisplayName(caller.name),
-      targetId: getPartyId(booking, targetRole),
+      targetId,
       targetRole,
       stars,
-      comment: comment || null,
+      comment: hasTarget && comment ? comment : null,
       createdAt: unit.now,
     };
     saveDocument(unit, 'reviews', review.id, review);

@@ -6,6 +6,7 @@ import { createBooking } from '../../../dev/factories/bookings';
 import { createCaregiver } from '../../../dev/factories/caregivers';
 import { sendMessage } from '../../../dev/factories/messages';
 import { createOwner } from '../../../dev/factories/users';
+import { countUnansweredMessages } from '../../../domain/chat/contact';
 import { LIMITS } from '../../../domain/limits';
 import { DAY_MS, toDay } from '../../../domain/time';
 import { recordMessage } from '../../../functions/src/chat/recordMessage';
@@ -218,4 +219,15 @@ describe('a change to an account', () => {
     expect(await readCollection('threads')).toMatchObject([{ id: kept.threadId }]);
     expect(await readCollection('blocks')).toEqual([]);
   });
+});
+
+it.each([
+  ['requested', 1],
+  ['accepted', 0],
+])('with a booking that is %s, %i messages count as unanswered', async (status, expectedCount) => {
+  const { server, pair, sendAs, readThread } = await setUpPair();
+  await createBooking(server, { ...pair, status });
+  await sendAs('owner');
+
+  expect(countUnansweredMessages(await readThread())).toBe(expectedCount);
 });

@@ -86,3 +86,15 @@ test('a review of a deleted account does not recreate its documents', async () =
 
   expect(await scenario.readCollection('caregiverProfiles')).toEqual([]);
 });
+
+test('a comment about a deleted user is not stored', async () => {
+  const { owner, caregiver, clock, createBooking, readCollection } = await createScenario();
+  const bookingId = await createBooking('active');
+  clock.advanceTime(2 * DAY_MS);
+  await caregiver.call('bookings.end', { bookingId, endedAt: null });
+  await owner.call('accounts.deleteAccount', {});
+
+  await caregiver.call('bookings.submitReview', { bookingId, stars: 5, comment: 'Gracias, Ana' });
+
+  expect(await readCollection('reviews')).toMatchObject([{ stars: 5, comment: null }]);
+});
