@@ -16,6 +16,8 @@ import type { RenderResult, SearchResults } from './types';
 const MIN_CAMERA_RADIUS_M = 700;
 const MIN_FITTED_COUNT = 10;
 // Used until the views have been measured.
+// A map widens a fitted camera to one of its own zoom levels, and does not report the result.
+const FITTED_ZOOM_MARGIN = 1.6;
 const ESTIMATED_MAP_SIZE_PX = 390;
 const ESTIMATED_CARD_HEIGHT_PX = 190;
 
@@ -65,7 +67,8 @@ export function ResultMap({
   const camera = move?.camera ?? fitResults(results, location);
   const hasPanned = move?.cause === 'gesture';
 
-  const groups = groupByPin(results, (2 * camera.radiusM) / mapSizePx);
+  const visibleRadiusM = camera.radiusM * (move ? 1 : FITTED_ZOOM_MARGIN);
+  const groups = groupByPin(results, (2 * visibleRadiusM) / mapSizePx);
   const selectedResult = results.find(({ caregiver }) => caregiver.caregiverId === selectedId);
   const selectedGroup = selectedResult && groups.find((group) => group.includes(selectedResult));
 
