@@ -1,18 +1,24 @@
-/** Runs a command against empty emulators: `withEmulators.ts [--functions] <command> [args]`. */
+/** Runs a command against empty emulators. */
 import { rm } from 'node:fs/promises';
 
 import { build } from 'esbuild';
 import execa from 'execa';
 
 import { prepareDevFunctionsBundle, startEmulators } from './emulators';
+import { assertUsedIndexesDeclared } from './indexUsage';
 import { exitWithError, SetupError } from './preflight';
 import { waitForTerminationSignal } from './signals';
 import { getEmulatorEnv, getTestStack } from './stack';
 
 async function main(): Promise<void> {
-  const includeFunctions = process.argv[2] === '--functions';
-  const [command, ...args] = process.argv.slice(includeFunctions ? 3 : 2);
-  if (!command) throw new SetupError('Usage: withEmulators.ts [--functions] <command> [args]');
+  const commandIndex = process.argv.findIndex((arg, index) => index >= 2 && !arg.startsWith('--'));
+  const flags = process.argv.slice(2, commandIndex);
+  const [command, ...args] = commandIndex < 0 ? [] : process.argv.slice(commandIndex);
+  const includeFunctions = flags.includes('--functions');
+  if (!command)
+    throw new SetupError(
+      'Usage: withEmulators.ts [--functions] [--check-indexes] <command> [args]',
+    );
 
   const stack = getTestStack();
   await rm(stack.stateDirectory, { recursive: true, force: true });
@@ -32,6 +38,9 @@ async function main(): Promise<void> {
     });
     void terminationSignal.then(() => subprocess.kill('SIGINT'));
     process.exitCode = (await subprocess).exitCode ?? 1;
+    // Outside CI, a filtered run may use no index at all.
+    if (flags.includes('--check-indexes'))
+      await assertUsedIndexesDeclared(stack, Boolean(process.env.CI));
   } finally {
     await emulators.stop();
   }
