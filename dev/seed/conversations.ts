@@ -35,7 +35,7 @@ export async function seedConversations(
   now: Instant,
 ): Promise<void> {
   const { owner, twoDogOwner, host, walker } = personas;
-  const url = await uploadIllustration(server, host.id, { kind: 'home', variant: 609 });
+  const url = await uploadIllustration(server, host.id, { kind: 'home', variant: 3 });
 
   await seedConversation(server, { owner, caregiver: host }, now - 3 * HOUR_MS, [
     [

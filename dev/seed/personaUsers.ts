@@ -53,7 +53,7 @@ export async function seedPersonaUsers(server: LocalServer) {
   const host = await createCaregiver(server, {
     ...PERSONAS.host,
     operator,
-    variant: 203,
+    variant: 1,
     bio: 'Soy traductora y trabajo desde mi depa en la Narvarte. Cuido perros desde hace seis años: duermen en la sala, salimos tres veces al día y te mando fotos de todo.',
     services: { homeCapacity: 4 },
     availableDays: listDays(today, addDays(today, 365)),

@@ -14,6 +14,9 @@ import { seedStories } from './stories';
 const APPROVED_CAREGIVER_COUNT = 54;
 const APPLICANT_STATUSES: VerificationStatus[] = ['rejected', 'pending', 'pending', 'pending'];
 const OWNER_COUNT = 24;
+// An index selects a name and a portrait, so no two people share one.
+const FIRST_CAREGIVER_INDEX = 2;
+const FIRST_APPLICANT_INDEX = 70;
 const FIRST_OWNER_INDEX = 100;
 const HISTORY_DAY_COUNT = 62;
 
@@ -35,7 +38,7 @@ export async function seedCity(stack: Stack, now: Instant): Promise<void> {
 
   const personas = await seedPersonaUsers(server);
   const caregivers = await createMany(APPROVED_CAREGIVER_COUNT, (index) =>
-    seedCaregiver(server, index, 'approved', personas.operator),
+    seedCaregiver(server, FIRST_CAREGIVER_INDEX + index, 'approved', personas.operator),
   );
   const owners = await createMany(OWNER_COUNT, (index) =>
     seedGeneratedOwner(server, FIRST_OWNER_INDEX + index),
@@ -54,7 +57,7 @@ export async function seedCity(stack: Stack, now: Instant): Promise<void> {
   clock.setTime(now - 2 * DAY_MS);
   for (const [index, status] of APPLICANT_STATUSES.entries()) {
     clock.advanceTime(10 * HOUR_MS);
-    await seedCaregiver(server, APPROVED_CAREGIVER_COUNT + index, status, personas.operator);
+    await seedCaregiver(server, FIRST_APPLICANT_INDEX + index, status, personas.operator);
   }
   await server.close();
 }

@@ -77,6 +77,17 @@ async function seedProblemReport({ server, now, neighbor, walker }: StoryContext
   }
 }
 
+async function seedRecentDaycare({ server, now, twoDogOwner: owner, host }: StoryContext) {
+  const schedule = buildSchedule('daycare', getRelativeTime(now, -3, '09:00'), 8);
+  for (const { bookingId } of await seedCompletedBookings(
+    server,
+    [{ owner, caregiver: host }],
+    schedule,
+  )) {
+    await host.call('bookings.submitReview', { bookingId, stars: 5, comment: '' });
+  }
+}
+
 async function seedUnreviewedWalk({ server, now, owner, walker }: StoryContext) {
   const schedule = buildSchedule('walk', getRelativeTime(now, -2, '17:00'), 1);
   for (const { bookingId } of await seedCompletedBookings(
@@ -150,6 +161,7 @@ export async function seedStories(context: StoryContext): Promise<void> {
   await seedReviewedStay(context);
   await seedHalfRefund(context);
   await seedProblemReport(context);
+  await seedRecentDaycare(context);
   await seedUnreviewedWalk(context);
   await seedActiveStay(context);
   await seedUpcomingBookings(context);
