@@ -1,5 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+
+import { findAccessibilityViolations } from './accessibility';
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -30,13 +31,6 @@ async function waitForVisibleImages(page: Page) {
       return image.complete || width === 0 || top > innerHeight || left > innerWidth;
     }),
   );
-}
-
-async function findAccessibilityViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)}`));
 }
 
 /**
