@@ -7,7 +7,7 @@ export const MAX_PINNED_RESULTS = 60;
 const MARKER_SIZE_PX = { width: 88, height: 34 };
 
 /** The results that share one marker, which sits on the pin of the first. */
-export type PinGroup = [SearchResult, ...SearchResult[]];
+export type ResultCluster = [SearchResult, ...SearchResult[]];
 
 function hasMarkerOverlap(
   first: Coordinates,
@@ -23,8 +23,11 @@ function hasMarkerOverlap(
 }
 
 /** Groups the results whose markers would overlap at this scale, keeping their order. */
-export function groupByPin(results: readonly SearchResult[], metersPerPixel: number): PinGroup[] {
-  const groups: PinGroup[] = [];
+export function groupByPin(
+  results: readonly SearchResult[],
+  metersPerPixel: number,
+): ResultCluster[] {
+  const groups: ResultCluster[] = [];
   for (const result of results) {
     const group = groups.find(([first]) =>
       hasMarkerOverlap(first.caregiver.pin, result.caregiver.pin, metersPerPixel),

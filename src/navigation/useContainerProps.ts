@@ -20,7 +20,13 @@ export function useContainerProps(initialRouteName?: string) {
   return useMemo(
     () => ({
       theme: { ...baseTheme, colors: { ...baseTheme.colors, background: page } },
-      linking: { enabled: true, prefixes: [Linking.createURL('/')], config: { initialRouteName } },
+      linking: {
+        enabled: true,
+        prefixes: [Linking.createURL('/')],
+        config: { initialRouteName },
+        // `launchPath.ts` follows the launch link once. The default would follow it at every sign-in.
+        getInitialURL: () => null,
+      },
       documentTitle: { formatter: formatDocumentTitle },
     }),
     [baseTheme, page, initialRouteName],

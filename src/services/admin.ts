@@ -11,7 +11,7 @@ import type { BookingStatus } from '../../domain/booking';
 import type { CollectionName, Collections } from '../../domain/collections';
 import type { Cursor } from '../../domain/contract/action';
 import type { Incident } from '../../domain/incident';
-import { disableCache, OPERATOR_LIST_LIMIT } from './caregivers';
+import { disableCache, OPERATOR_LIST_LIMIT } from './operatorSources';
 import { createQuerySource } from './listeners';
 
 export const ADMIN_PAGE_SIZE = 20;

@@ -11,7 +11,10 @@ import { useListener } from '../../hooks/useListener';
 import { useZodForm } from '../../hooks/useZodForm';
 import { caregiverDirectoryText as text } from '../../i18n/adminCaregivers';
 import { formatArea } from '../../i18n/format';
-import { createSuspendedCaregiversSource, OPERATOR_LIST_LIMIT } from '../../services/caregivers';
+import {
+  createSuspendedCaregiversSource,
+  OPERATOR_LIST_LIMIT,
+} from '../../services/operatorSources';
 import { FormTextField } from '../form/FormTextField';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

@@ -5,7 +5,7 @@ import { getDraftHome, type Verification } from '../../../domain/verification';
 import { usePendingVerifications } from '../../hooks/caregiver/usePendingVerifications';
 import { useServerTime } from '../../hooks/useServerTime';
 import { verificationQueueText as text } from '../../i18n/adminCaregivers';
-import { OPERATOR_LIST_LIMIT } from '../../services/caregivers';
+import { OPERATOR_LIST_LIMIT } from '../../services/operatorSources';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { ResourceView } from '../ui/ResourceView';

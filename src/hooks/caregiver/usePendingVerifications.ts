@@ -1,4 +1,4 @@
-import { createPendingVerificationsSource } from '../../services/caregivers';
+import { createPendingVerificationsSource } from '../../services/operatorSources';
 import { useListener } from '../useListener';
 
 /** The operator's queue, oldest first. */

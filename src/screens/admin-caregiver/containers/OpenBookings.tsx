@@ -6,7 +6,7 @@ import { ResourceView } from '../../../components/ui/ResourceView';
 import { Section } from '../../../components/ui/Section';
 import { useListener } from '../../../hooks/useListener';
 import { adminCaregiverText as text } from '../../../i18n/adminCaregivers';
-import { createCaregiverOpenBookingsSource } from '../../../services/caregivers';
+import { createCaregiverOpenBookingsSource } from '../../../services/operatorSources';
 
 export function OpenBookings({ profile }: { profile: CaregiverProfile }) {
   const openBookings = useListener(createCaregiverOpenBookingsSource(profile.userId));

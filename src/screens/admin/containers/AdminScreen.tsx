@@ -13,7 +13,7 @@ import { useListener } from '../../../hooks/useListener';
 import { adminText, formatLabelWithCount } from '../../../i18n/admin';
 import { commonText } from '../../../i18n/common';
 import { ADMIN_PAGE_SIZE, createIncidentPageSource } from '../../../services/admin';
-import { OPERATOR_LIST_LIMIT } from '../../../services/caregivers';
+import { OPERATOR_LIST_LIMIT } from '../../../services/operatorSources';
 import { PillScroller } from '../components/PillScroller';
 import { AuditLog } from './AuditLog';
 import { BookingDirectory } from './BookingDirectory';

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import type { SearchResult } from '../../../../domain/search/match';
-import type { PinGroup } from '../../../../domain/search/pins';
+import type { ResultCluster } from '../../../../domain/search/pins';
 import { Pill } from '../../../components/ui/Pill';
 import { searchText } from '../../../i18n/search';
 
 interface NextInGroupButtonProps {
-  group: PinGroup;
+  group: ResultCluster;
   current: SearchResult;
   onSelect: (caregiverId: string) => void;
 }

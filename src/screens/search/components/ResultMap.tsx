@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { SearchLocation } from '../../../../domain/place';
 import type { SearchResult } from '../../../../domain/search/match';
-import { groupByPin, MAX_PINNED_RESULTS, type PinGroup } from '../../../../domain/search/pins';
+import { groupByPin, MAX_PINNED_RESULTS, type ResultCluster } from '../../../../domain/search/pins';
 import { fitCamera } from '../../../components/map/camera';
 import { CityMap } from '../../../components/map/CityMap';
 import type { MapCamera, MapMarker } from '../../../components/map/types';
@@ -72,7 +72,7 @@ export function ResultMap({
   const selectedResult = results.find(({ caregiver }) => caregiver.caregiverId === selectedId);
   const selectedGroup = selectedResult && groups.find((group) => group.includes(selectedResult));
 
-  function buildPriceMarker(group: PinGroup): MapMarker {
+  function buildPriceMarker(group: ResultCluster): MapMarker {
     const { caregiverId, pin } = group[0].caregiver;
     const isSelected = group === selectedGroup;
     const { caregiver, totalCents } = isSelected && selectedResult ? selectedResult : group[0];
