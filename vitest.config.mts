@@ -6,6 +6,7 @@ const setupFiles = ['test/support/vitestSetup.ts'];
 export default defineConfig({
   test: {
     silent: 'passed-only',
+    maxWorkers: '100%',
     projects: [
       {
         test: {
