@@ -2,10 +2,8 @@
 import { readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import execa from 'execa';
-
 import { assertProductionSources } from './assertProductionSources';
-import { OFFLINE_ENV } from './offlineEnv';
+import { runExpoExport } from './runExpoExport';
 
 const TARGETS = {
   // Metro's cache holds inlined EXPO_PUBLIC_* values, so a deployable export starts without it.
@@ -29,14 +27,9 @@ async function extractSourcePaths(outputDirectory: string): Promise<string[]> {
 }
 
 async function exportApp({ outputDirectory, args }: typeof TARGETS.web): Promise<void> {
-  await execa(
-    'expo',
-    ['export', ...args, '--source-maps', 'external', '--output-dir', outputDirectory],
-    {
-      env: { ...process.env, ...OFFLINE_ENV },
-      preferLocal: true,
-      stdio: 'inherit',
-    },
+  await runExpoExport(
+    [...args, '--source-maps', 'external', '--output-dir', outputDirectory],
+    'inherit',
   );
 
   const sourcePaths = await extractSourcePaths(outputDirectory);
