@@ -27,5 +27,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),
   },
-  webServer: { command: `tsx dev/tools/serveWeb.ts dev/dist ${ports.app}`, url: baseURL },
+  webServer: { command: 'tsx dev/tools/serveWeb.ts', url: baseURL },
 });

@@ -1,10 +1,3 @@
-/** Serves a web export as a single-page app: `serveWeb.ts <directory> <port>`. */
-import { createServer } from 'node:http';
+import { startWebServer } from './webServer';
 
-import sirv from 'sirv';
-
-import { LOOPBACK_HOST } from '../environment';
-
-const [directory, port] = process.argv.slice(2);
-
-createServer(sirv(directory, { single: true })).listen(Number(port), LOOPBACK_HOST);
+startWebServer();
