@@ -6,6 +6,7 @@ import { requestCode } from '../e2e/support/accountSteps';
 import { expect, test } from '../e2e/support/fixtures';
 import { goOffline } from '../e2e/support/network';
 import { captureScreen } from './capture';
+import { captureFailedState, captureOfflineState } from './faultStates';
 
 test('sign-in', async ({ openApp }) => {
   const page = await openApp(null);
@@ -73,8 +74,8 @@ test('dogs', async ({ openApp, server }) => {
   await page.getByRole('button', { name: /^Canela/ }).click();
   await captureScreen(page, 'dog-editor');
   await page.getByRole('button', { name: 'Volver' }).click();
-  await goOffline(page);
-  await captureScreen(page, 'dogs-offline');
+  await captureOfflineState(page, 'dogs');
+  await captureFailedState(page, 'dogs');
 });
 
 test('profile', async ({ openApp, server }) => {

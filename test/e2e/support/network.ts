@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { getTestStack } from '../../../dev/tools/stack';
+
 const WEB_EXPORT_DIRECTORY = 'dev/dist';
 
 /** Cuts the connection. The app's own files still load, as they do when installed on a phone. */
@@ -19,4 +21,18 @@ export async function goOffline(page: Page) {
 
 export async function goOnline(page: Page) {
   await page.context().setOffline(false);
+}
+
+function isBackendUrl({ port }: URL) {
+  const { firestore, functions } = getTestStack().ports;
+  return [firestore, functions].includes(Number(port));
+}
+
+/** Fails every request to Firestore and the functions, while the device stays online. */
+export async function blockBackend(page: Page) {
+  await page.route(isBackendUrl, (route) => route.abort());
+}
+
+export async function unblockBackend(page: Page) {
+  await page.unroute(isBackendUrl);
 }
