@@ -30,10 +30,10 @@ export interface Thread extends PartyIds {
   participantIds: string[];
   owner: PublicIdentity;
   caregiver: PublicIdentity;
-  /** Set if a message started the thread. It counts toward that day's limit. */
-  openedOn?: Day;
+  /** The day of the first message or booking request. It counts toward that day's limit. */
+  openedOn: Day;
   activity?: ThreadActivity;
-  /** True once the owner has requested a booking. */
+  /** True once the caregiver has accepted a booking. */
   hasBooking?: boolean;
   /** The pair's bookings that are paid or active. */
   paidBookingIds?: string[];

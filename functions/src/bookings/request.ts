@@ -12,6 +12,7 @@ import { LIMITS } from '../../../domain/limits';
 import type { Instant } from '../../../domain/time';
 import { isBookingOpen } from '../../../domain/transitions';
 import { toPublicIdentity, type User } from '../../../domain/user';
+import { createThreadIfMissing } from '../chat/createThread';
 import { getCollection, readQuery } from '../core/firestore';
 import type { Handler } from '../core/handlers';
 import { recordEvent } from './applyTransition';
@@ -94,6 +95,7 @@ export const requestBooking: Handler<'bookings.request'> = (context, input, call
     await acquireOwnerLock(unit, owner.id);
     await assertOpenRequestLimit(unit, owner.id);
     await assertDogsAvailable(unit, booking);
+    await createThreadIfMissing(unit, booking);
     await recordEvent(unit, booking, {
       status: 'requested',
       actor: 'owner',

@@ -7,12 +7,7 @@ import type { ServerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
 
 function buildThreadChanges(booking: Booking, now: Instant) {
-  const { ownerId, caregiverId, participantIds, owner, caregiver } = booking;
   switch (booking.status) {
-    case 'requested': {
-      const id = buildThreadId(booking);
-      return { id, ownerId, caregiverId, participantIds, owner, caregiver };
-    }
     // Not at the request, which an owner could send just to lift the message limit.
     case 'accepted':
       return { hasBooking: true };
@@ -31,7 +26,7 @@ function buildThreadChanges(booking: Booking, now: Instant) {
   }
 }
 
-/** Called in the transaction that creates a booking or changes its status. Reads nothing. */
+/** Called in the transaction that changes a booking's status. Reads nothing. */
 export function syncThreadWithBooking(
   { db, clock }: ServerContext,
   transaction: Transaction,

@@ -75,22 +75,43 @@ describe('opening a thread', () => {
       stranger.call('chat.prepareMessage', { threadId, messageId: randomUUID() }),
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
+});
 
-  it('allows 30 new threads a day', async () => {
-    const { server, owner, sendAs } = await setUpPair();
+describe.each([
+  ['message', (server, pair) => sendMessage(server, { ...pair, body: 'Hola' })],
+  ['booking request', createBooking],
+])('after a %s opens the 30th thread of the day', (_name, contactCaregiver) => {
+  async function reachThreadLimit() {
+    const { server, pair, owner } = await setUpPair();
     const earlierThread = { ownerId: owner.id, openedOn: toDay(server.clock.now()) };
     await Promise.all(
       Array.from({ length: LIMITS.newThreadsPerDay - 1 }, () =>
         server.db.collection('threads').add(earlierThread),
       ),
     );
-    await sendAs('owner');
-    const message = { owner, caregiver: await createCaregiver(server), body: 'Hola' };
+    await contactCaregiver(server, pair);
+    return { server, pair, newPair: { owner, caregiver: await createCaregiver(server) } };
+  }
 
-    await expect(sendMessage(server, message)).rejects.toMatchObject({ code: 'tooManyNewThreads' });
+  it('refuses one to a new caregiver', async () => {
+    const { server, newPair } = await reachThreadLimit();
 
+    await expect(contactCaregiver(server, newPair)).rejects.toMatchObject({
+      code: 'tooManyNewThreads',
+    });
+  });
+
+  it('accepts one to a caregiver who already has a thread', async () => {
+    const { server, pair } = await reachThreadLimit();
+
+    await expect(contactCaregiver(server, pair)).resolves.toHaveProperty('id');
+  });
+
+  it('accepts one to a new caregiver the next day', async () => {
+    const { server, newPair } = await reachThreadLimit();
     server.clock.advanceTime(DAY_MS);
-    await expect(sendMessage(server, message)).resolves.toMatchObject({ body: 'Hola' });
+
+    await expect(contactCaregiver(server, newPair)).resolves.toHaveProperty('id');
   });
 });
 
