@@ -6,19 +6,27 @@ import { DELETED_IDENTITY } from '../../../domain/user';
 import { getCollection, readPages } from '../core/firestore';
 
 const ANONYMOUS_DOG_NAME = 'Perro';
+const MAX_IN_FILTER_VALUES = 30;
 
 async function updateQueryResults<Data extends DocumentData>(
   query: Query<Data, Data>,
   changes: UpdateData<Data>,
 ): Promise<void> {
   for await (const page of readPages(query)) {
-    await Promise.all(page.map(({ ref }) => ref.update(changes)));
+    const batch = query.firestore.batch();
+    for (const document of page) batch.update(document.ref, changes);
+    await batch.commit();
   }
 }
 
-function eraseAuditReasons(db: Firestore, subjectId: string): Promise<void> {
-  const entries = getCollection(db, 'auditLog').where('subjectId', '==', subjectId);
-  return updateQueryResults(entries, { reason: null });
+async function eraseAuditReasons(db: Firestore, subjectIds: string[]): Promise<void> {
+  const updates: Promise<void>[] = [];
+  for (let startIndex = 0; startIndex < subjectIds.length; startIndex += MAX_IN_FILTER_VALUES) {
+    const chunk = subjectIds.slice(startIndex, startIndex + MAX_IN_FILTER_VALUES);
+    const entries = getCollection(db, 'auditLog').where('subjectId', 'in', chunk);
+    updates.push(updateQueryResults(entries, { reason: null }));
+  }
+  await Promise.all(updates);
 }
 
 /** Keeps the borough, and rounds the pin to a tenth of a degree (about 10 km). */
@@ -41,24 +49,22 @@ function buildBookingChanges(booking: Booking, userId: string): Partial<Booking>
 async function anonymizeBookings(db: Firestore, userId: string): Promise<void> {
   const bookings = getCollection(db, 'bookings').where('participantIds', 'array-contains', userId);
   for await (const page of readPages(bookings)) {
-    await Promise.all(
-      page.map(async (booking) => {
-        await booking.ref.update(buildBookingChanges(booking.data(), userId));
-        await eraseAuditReasons(db, booking.id);
-      }),
-    );
+    const batch = db.batch();
+    for (const booking of page) {
+      batch.update(booking.ref, buildBookingChanges(booking.data(), userId));
+    }
+    const bookingIds = page.map(({ id }) => id);
+    await Promise.all([batch.commit(), eraseAuditReasons(db, bookingIds)]);
   }
 }
 
 async function anonymizeIncidents(db: Firestore, userId: string): Promise<void> {
   const query = getCollection(db, 'incidents').where('participantIds', 'array-contains', userId);
   for await (const page of readPages(query.where('status', '==', 'closed'))) {
-    await Promise.all(
-      page.map(async (incident) => {
-        await incident.ref.update({ description: '' });
-        await eraseAuditReasons(db, incident.id);
-      }),
-    );
+    const batch = db.batch();
+    for (const incident of page) batch.update(incident.ref, { description: '' });
+    const incidentIds = page.map(({ id }) => id);
+    await Promise.all([batch.commit(), eraseAuditReasons(db, incidentIds)]);
   }
 }
 
@@ -72,7 +78,7 @@ export async function anonymizeSharedRecords(db: Firestore, userId: string): Pro
   await Promise.all([
     anonymizeBookings(db, userId),
     anonymizeIncidents(db, userId),
-    eraseAuditReasons(db, userId),
+    eraseAuditReasons(db, [userId]),
     updateQueryResults(reviews.where('authorId', '==', userId), {
       authorName: displayName,
       comment: null,

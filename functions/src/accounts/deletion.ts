@@ -3,6 +3,7 @@ import type { CollectionReference, Firestore, Query } from 'firebase-admin/fires
 import * as logger from 'firebase-functions/logger';
 
 import { AppError } from '../../../domain/errors';
+import type { DeletionBlocker } from '../../../domain/user';
 import { getOwnerLockRef } from '../bookings/ownerLock';
 import { deleteCaregiverDocuments } from '../caregivers/userSync';
 import { eraseChatData } from '../chat/userSync';
@@ -18,7 +19,7 @@ import {
 import type { Handler, Sweep } from '../core/handlers';
 import { deleteTrackingData } from '../tracking/userData';
 import { anonymizeSharedRecords } from './anonymization';
-import { commitUserDeadlines, findDeletionBlockers } from './deletionBlockers';
+import { findDeletionBlockers, retryAfterDeadlines } from './deletionBlockers';
 
 /** Exists from the moment an account is closed until all of its data has been erased. */
 interface PendingDeletion {
@@ -29,19 +30,23 @@ function getPendingDeletions(db: Firestore) {
   return db.collection('pendingDeletions') as CollectionReference<PendingDeletion>;
 }
 
-/** One transaction: a new booking either is found as a blocker, or finds the user missing. */
-function closeAccount(context: ServerContext, userId: string): Promise<void> {
+/**
+ * Closes the account, or returns what blocks that. It is one transaction, so a new booking either
+ * is found as a blocker, or finds the user missing.
+ */
+function tryCloseAccount(context: ServerContext, userId: string): Promise<DeletionBlocker[]> {
   const { db } = context;
   return runTransaction(db, async (transaction) => {
     const user = await readDocument(db, 'users', userId, transaction);
-    const [blocker] = await findDeletionBlockers(context, userId, transaction);
-    if (blocker) throw new AppError('deletionBlocked', { blocker });
+    const blockers = await findDeletionBlockers(context, user, transaction);
+    if (blockers.length > 0) return blockers;
 
     if (user?.roles.includes('caregiver')) deleteCaregiverDocuments(context, transaction, userId);
     transaction.delete(getDocumentRef(db, 'users', userId));
     transaction.delete(getDocumentRef(db, 'accounts', userId));
     transaction.delete(getOwnerLockRef(db, userId));
     transaction.set(getPendingDeletions(db).doc(userId), { userId });
+    return [];
   });
 }
 
@@ -54,7 +59,7 @@ async function deleteAuthUser({ auth }: ServerContext, userId: string): Promise<
   }
 }
 
-/** Every step can be repeated, and the pending record is removed only after all have succeeded. */
+/** The steps are independent and idempotent. The pending record outlasts any that fails. */
 async function eraseUserData(context: ServerContext, userId: string): Promise<void> {
   const { db, mediaAdmin } = context;
   const personalQueries: Query[] = [
@@ -64,27 +69,34 @@ async function eraseUserData(context: ServerContext, userId: string): Promise<vo
     getCollection(db, 'favorites').where('caregiverId', '==', userId),
   ];
 
-  await deleteAuthUser(context, userId);
-  await Promise.all(personalQueries.map((query) => deleteQueryResults(query)));
-  await anonymizeSharedRecords(db, userId);
-  await eraseChatData(context, userId);
-  await deleteTrackingData(context, userId);
-  await mediaAdmin?.removeUserFiles(userId);
+  // Waits for every step, because a function instance is throttled once it has replied.
+  const results = await Promise.allSettled([
+    deleteAuthUser(context, userId),
+    ...personalQueries.map((query) => deleteQueryResults(query)),
+    anonymizeSharedRecords(db, userId),
+    eraseChatData(context, userId),
+    deleteTrackingData(context, userId),
+    mediaAdmin?.removeUserFiles(userId),
+  ]);
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
+
   await getPendingDeletions(db).doc(userId).delete();
 }
 
 export const listDeletionBlockers: Handler<'accounts.listDeletionBlockers'> = async (
   context,
   _input,
-  account,
+  { id },
 ) => {
-  await commitUserDeadlines(context, account.id);
-  return findDeletionBlockers(context, account.id);
+  const user = await readDocument(context.db, 'users', id);
+  return retryAfterDeadlines(context, id, () => findDeletionBlockers(context, user));
 };
 
 export const deleteAccount: Handler<'accounts.deleteAccount'> = async (context, _input, { id }) => {
-  await commitUserDeadlines(context, id);
-  await closeAccount(context, id);
+  const [blocker] = await retryAfterDeadlines(context, id, () => tryCloseAccount(context, id));
+  if (blocker) throw new AppError('deletionBlocked', { blocker });
+
   try {
     await eraseUserData(context, id);
   } catch (error) {

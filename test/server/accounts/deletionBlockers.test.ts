@@ -38,6 +38,15 @@ it('does not wait for the sweep to expire a request', async () => {
   expect(await listBlockers(pair.owner)).toEqual([]);
 });
 
+it('deletes an owner whose only request has expired since the last sweep', async () => {
+  const { server, ...pair } = await createPair();
+  await createBooking(server, pair);
+  server.clock.advanceTime(DAY_MS);
+
+  await pair.owner.call('accounts.deleteAccount', {});
+  expect(await readDocument(server.db, 'users', pair.owner.id)).toBeNull();
+});
+
 it('waits until an operator closes a report', async () => {
   const { server, ...pair } = await createPair();
   const { id: bookingId, totalCents } = await createBooking(server, { ...pair, status: 'paid' });
