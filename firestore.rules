@@ -148,6 +148,12 @@ service cloud.firestore {
     // Written by their owner.
 
     match /dogs/{dogId} {
+      // `timestamp.date` fails on a day that does not exist, which denies the write.
+      function isValidBirthDate(day) {
+        return day.matches('(19|20)\\d\\d-\\d\\d-\\d\\d')
+          && timestamp.date(int(day[0:4]), int(day[5:7]), int(day[8:10])) <= request.time;
+      }
+
       function isValidDog(dog) {
         return hasExactFields(dog, [
             'id', 'ownerId', 'name', 'breed', 'birthDate', 'size', 'weightKg', 'photoUrl',
@@ -158,8 +164,7 @@ service cloud.firestore {
           && dog.ownerId == request.auth.uid
           && isText(dog.name, 80) && dog.name.trim().size() > 0
           && isText(dog.breed, 80)
-          && (dog.birthDate == null
-            || dog.birthDate.matches('(19|20)\\d\\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])'))
+          && (dog.birthDate == null || isValidBirthDate(dog.birthDate))
           && dog.size in ['small', 'medium', 'large']
           && (dog.weightKg == null
             || (dog.weightKg is number && dog.weightKg > 0 && dog.weightKg <= 120))

@@ -9,6 +9,7 @@ import { getDocumentRef } from '../../functions/src/core/firestore';
 import { findSignInCode } from '../devActions';
 import type { LocalServer } from '../server/localServer';
 import { ADDRESSES } from './addresses';
+import { buildDog } from './dogs';
 import { uploadIllustration } from './photos';
 
 export interface UserClient {
@@ -59,28 +60,6 @@ export async function createUser(
     roles: options.roles ?? ['owner'],
   });
   return user;
-}
-
-export function buildDog(ownerId: string, overrides: Partial<Dog> = {}): Dog {
-  return {
-    id: randomUUID(),
-    ownerId,
-    name: 'Canela',
-    breed: 'Mestiza',
-    birthDate: '2022-03-15',
-    size: 'small',
-    weightKg: 8,
-    photoUrl: null,
-    medication: '',
-    diet: '',
-    routine: '',
-    vaccines: '',
-    temperament: '',
-    vet: '',
-    emergencyContact: '',
-    archived: false,
-    ...overrides,
-  };
 }
 
 export async function createDog(

@@ -1,10 +1,10 @@
+import { buildDog } from '../../dev/factories/dogs';
 import {
   buildBookingReference,
   findEventTime,
   type Booking,
   type CareCard,
 } from '../../domain/booking';
-import type { Dog } from '../../domain/dog';
 import { calculatePrice } from '../../domain/price';
 import { EMPTY_RATING } from '../../domain/review';
 import { countUnits } from '../../domain/schedule';
@@ -37,24 +37,10 @@ export const TEST_CAREGIVER_USER = {
   roles: ['caregiver'],
 };
 
-export const TEST_DOG: Dog = {
+export const TEST_DOG = buildDog(TEST_USER.id, {
   id: '33333333-3333-4333-8333-333333333333',
-  ownerId: TEST_USER.id,
-  name: 'Canela',
-  breed: 'Mestiza',
-  birthDate: '2022-03-15',
-  size: 'small',
-  weightKg: 8,
-  photoUrl: null,
-  medication: '',
-  diet: '',
   routine: 'Sale a pasear a las 7 y a las 19.',
-  vaccines: '',
-  temperament: '',
-  vet: '',
-  emergencyContact: '',
-  archived: false,
-};
+});
 
 function buildEvents(status, occurredAt) {
   const { previous, actor } = STATUS_ORIGINS[status];

@@ -4,7 +4,9 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { expect, it } from 'vitest';
 
 import { DEV_MEDIA_URL_PREFIX } from '../../dev/environment';
-import { buildDog, createOwner, createUser } from '../../dev/factories/users';
+import { buildDog } from '../../dev/factories/dogs';
+import { createOwner, createUser } from '../../dev/factories/users';
+import { addDays, toDay } from '../../domain/time';
 import { createRulesEnvironment } from '../support/rules';
 
 async function createDogFixture() {
@@ -19,7 +21,7 @@ it('lets an owner create, edit, archive and list their dogs', async () => {
   const dog = buildDog(owner.id, { breed: '', birthDate: null, weightKg: null });
 
   await assertSucceeds(ownDogs.doc(dog.id).set(dog));
-  await assertSucceeds(ownDogs.doc(dog.id).update({ weightKg: 4.5 }));
+  await assertSucceeds(ownDogs.doc(dog.id).update({ weightKg: 4.5, birthDate: '2020-08-09' }));
   await assertSucceeds(ownDogs.doc(dog.id).update({ archived: true }));
   expect((await ownDogs.where('ownerId', '==', owner.id).limit(50).get()).size).toBe(2);
 });
@@ -28,6 +30,7 @@ it('accepts every field at its limit', async () => {
   const { owner, ownDogs } = await createDogFixture();
   const dog = buildDog(owner.id, {
     name: 'ñ'.repeat(80),
+    birthDate: toDay(Date.now()),
     weightKg: 120,
     medication: 'á'.repeat(2000),
     routine: '🐶'.repeat(1000),
@@ -47,6 +50,9 @@ it('denies each invalid field', async () => {
     { breed: 'a'.repeat(81) },
     { size: 'giant' },
     { birthDate: '15/03/2022' },
+    { birthDate: '2022-02-30' },
+    { birthDate: '2022-13-01' },
+    { birthDate: addDays(toDay(Date.now()), 2) },
     { weightKg: 0 },
     { weightKg: 120.5 },
     { weightKg: '4.5' },
