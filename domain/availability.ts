@@ -1,4 +1,4 @@
-import { countPeakGuestDogs, type Hold } from './capacity';
+import { countPeakGuestDogs, isHoldExpired, type Hold } from './capacity';
 import {
   getBookableRates,
   isWalkerOnly,
@@ -10,12 +10,24 @@ import type { PublicCaregiver } from './contract/caregivers';
 import { AppError } from './errors';
 import { LIMITS } from './limits';
 import { isStay, listTouchedDays } from './schedule';
-import { addDays, getDayPeriod, type Day } from './time';
+import { addDays, getDayPeriod, type Day, type Instant } from './time';
 
 /** True is available, false is unavailable, and null is unmarked. */
 export type DayMark = boolean | null;
 
 const RUNNING_OUT_DAY_COUNT = 14;
+
+/** A stored hold outlives its payment deadline until the sweep, so every reader applies this. */
+export function dropExpiredHolds<Documents extends Caregiver>(
+  documents: Documents,
+  now: Instant,
+): Documents {
+  const { availability } = documents;
+  const holds = Object.fromEntries(
+    Object.entries(availability.holds).filter(([, hold]) => !isHoldExpired(hold, now)),
+  );
+  return { ...documents, availability: { ...availability, holds } };
+}
 
 /** Returns every day that one of `holds` touches, pick-up days included. */
 export function getBookedDays(holds: readonly Hold[]): Set<Day> {

@@ -82,6 +82,16 @@ export interface Booking extends Quote, PartyIds {
   completedAt: Instant | null;
 }
 
+export interface OpenBookingEntry extends Pick<Booking, 'id' | 'dogIds' | 'startAt' | 'endAt'> {
+  /** The deadline to answer or to pay. Null once the booking is paid. */
+  expiresAt: Instant | null;
+}
+
+/** One owner's open bookings, stored under the owner's id. Deleted when it would be empty. */
+export interface OpenBookingIndex {
+  entries: OpenBookingEntry[];
+}
+
 export type CareCardDog = Omit<Dog, 'ownerId' | 'archived'>;
 
 /** The private side of a booking, stored under the booking's id. Deleted when access ends. */

@@ -1,9 +1,15 @@
 import { isStay, type Schedule } from './schedule';
-import { hasOverlap, type Period } from './time';
+import { hasOverlap, type Instant, type Period } from './time';
 
 /** The capacity that an accepted, paid or active booking takes from its caregiver. */
 export interface Hold extends Schedule {
   dogCount: number;
+  /** The payment deadline. Absent once the booking is paid. */
+  expiresAt?: Instant;
+}
+
+export function isHoldExpired({ expiresAt }: Hold, now: Instant): boolean {
+  return expiresAt !== undefined && expiresAt <= now;
 }
 
 /** Returns the highest number of guest dogs in the home at any moment of `period`. */

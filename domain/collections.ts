@@ -1,5 +1,5 @@
 import type { AuditEntry } from './audit';
-import type { Booking, CareCard } from './booking';
+import type { Booking, CareCard, OpenBookingIndex } from './booking';
 import type { Availability, CaregiverProfile, Rates } from './caregiver';
 import type { ChatCollections } from './chat/collections';
 import type { Dog } from './dog';
@@ -22,6 +22,7 @@ export interface Collections extends ChatCollections, TrackingCollections {
   rates: Rates;
   availability: Availability;
   bookings: Booking;
+  openBookingIndexes: OpenBookingIndex;
   careCards: CareCard;
   payments: Payment;
   reviews: Review;

@@ -1,8 +1,10 @@
+import { isHoldExpired } from '../capacity';
 import type { CaregiverProfile } from '../caregiver';
 import type { Coordinates } from '../geo';
 import type { Offer } from '../offer';
 import type { PublicIdentity } from '../party';
 import type { Area } from '../place';
+import type { Instant } from '../time';
 
 /** What lists show of a caregiver, and all that filters and sorts read. */
 export interface CaregiverSummary extends PublicIdentity, Area {
@@ -22,6 +24,15 @@ export interface CaregiverSummary extends PublicIdentity, Area {
 export interface SearchCard {
   summary: CaregiverSummary;
   offer: Offer;
+}
+
+/** Runs on every card of every search, so it copies only a card that has an expired hold. */
+export function dropExpiredCardHolds(card: SearchCard, now: Instant): SearchCard {
+  const { offer } = card;
+  if (!offer.holds.some((hold) => isHoldExpired(hold, now))) return card;
+
+  const holds = offer.holds.filter((hold) => !isHoldExpired(hold, now));
+  return { ...card, offer: { ...offer, holds } };
 }
 
 export function roundRating(ratingAvg: number): number {

@@ -5,7 +5,7 @@ import { cityArbitrary, NOW } from '../../test/support/searchArbitraries';
 import { isActiveCaregiver } from '../caregiver';
 import { LIMITS } from '../limits';
 import { addDays, DAY_MS, listDays, toDay } from '../time';
-import { buildCaregiverSummary } from './card';
+import { buildCaregiverSummary, dropExpiredCardHolds } from './card';
 import { decodeCard, encodeCard } from './cardCodec';
 
 const TODAY = toDay(NOW);
@@ -43,6 +43,17 @@ test('past days and ended holds take no space', () => {
   const holds = { ended: { service: 'boarding', startAt: NOW - DAY_MS, endAt: NOW, dogCount: 1 } };
 
   expect(encodeAvailability({ days, holds })).toBe(encodeAvailability({}));
+});
+
+test.each([
+  ['keeps an unpaid hold before its expiry', NOW + 1, 1],
+  ['drops an unpaid hold at its expiry', NOW, 0],
+  ['keeps a paid hold', undefined, 1],
+])('a decoded card %s', (_description, expiresAt, expectedCount) => {
+  const hold = { service: 'boarding', startAt: NOW, endAt: NOW + DAY_MS, dogCount: 1, expiresAt };
+  const card = decodeCard(caregiver.user.id, encodeAvailability({ holds: { hold } }));
+
+  expect(dropExpiredCardHolds(card, NOW).offer.holds).toHaveLength(expectedCount);
 });
 
 test('a card with a full calendar and ten holds is under 1 KB', () => {

@@ -16,7 +16,13 @@ import { buildDayBitmap, hasDay, type DayBitmap } from './dayBitmap';
 export const CARD_FORMAT_VERSION = 1;
 
 type RatesTuple = [small: Cents, medium: Cents, large: Cents];
-type HoldTuple = [service: Service, startAt: Instant, durationMs: number, dogCount: number];
+type HoldTuple = [
+  service: Service,
+  startAt: Instant,
+  durationMs: number,
+  dogCount: number,
+  expiresAt?: Instant,
+];
 
 type SummaryTuple = [
   identity: [displayName: string, photoUrl: string | null, homePhotoUrl: string | null],
@@ -43,12 +49,15 @@ function decodeRates(tuple: RatesTuple | null): SizeRates | null {
   return tuple && { small: tuple[0], medium: tuple[1], large: tuple[2] };
 }
 
-function encodeHold({ service, startAt, endAt, dogCount }: Hold): HoldTuple {
-  return [service, startAt, endAt - startAt, dogCount];
+function encodeHold({ service, startAt, endAt, dogCount, expiresAt }: Hold): HoldTuple {
+  const durationMs = endAt - startAt;
+  return expiresAt === undefined
+    ? [service, startAt, durationMs, dogCount]
+    : [service, startAt, durationMs, dogCount, expiresAt];
 }
 
-function decodeHold([service, startAt, durationMs, dogCount]: HoldTuple): Hold {
-  return { service, startAt, endAt: startAt + durationMs, dogCount };
+function decodeHold([service, startAt, durationMs, dogCount, expiresAt]: HoldTuple): Hold {
+  return { service, startAt, endAt: startAt + durationMs, dogCount, expiresAt };
 }
 
 function encodeSummary(summary: CaregiverSummary): SummaryTuple {

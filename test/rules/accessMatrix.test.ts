@@ -16,6 +16,7 @@ const { owner, caregiver, operator, stranger, booking, threadId } =
   await populateMarketplace(server);
 await caregiver.call('bookings.end', { bookingId: booking.id, endedAt: null });
 await owner.call('bookings.submitReview', { bookingId: booking.id, stars: 5, comment: '' });
+await server.db.doc(`openBookingIndexes/${owner.id}`).set({ entries: [] });
 await server.db.collection('pendingDeletions').add({ userId: randomUUID() });
 const favorite = { ownerId: owner.id, caregiverId: caregiver.id };
 await server.db.doc(`favorites/${buildFavoriteId(favorite)}`).set(favorite);
@@ -91,6 +92,7 @@ const ACCESS_TABLE = {
   incidents: { filters: [['reporterId', '==', owner.id]], get: OPERATOR, list: OWNER_AND_OPERATOR },
   chatExcerpts: { filters: [], get: OPERATOR },
   auditLog: { filters: [], list: OPERATOR },
+  openBookingIndexes: { filters: [] },
   searchIndex: { filters: [] },
   signInCodes: { filters: [] },
   signInQuotas: { filters: [] },

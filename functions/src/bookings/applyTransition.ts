@@ -1,12 +1,10 @@
 import {
-  HOLDING_STATUSES,
   isEarlyEnd,
   NO_SHOW_DELAY_MS,
   type Actor,
   type Booking,
   type BookingEvent,
 } from '../../../domain/booking';
-import type { Caregiver } from '../../../domain/caregiver';
 import { AppError, type ErrorCode } from '../../../domain/errors';
 import type { Instant } from '../../../domain/time';
 import {
@@ -19,10 +17,12 @@ import {
 import { syncThreadWithBooking } from '../chat/bookingSync';
 import { syncTrailWithBooking } from '../tracking/bookingSync';
 import { syncCareCard } from './careCards';
+import { syncHold } from './holds';
 import { openBookingIncident } from './incidents';
 import { notifyOfEvent } from './notifications';
+import { syncOpenBookingIndex } from './openBookingIndex';
 import { isCaregiverSuspended, saveBooking } from './store';
-import { loadCaregiver, saveCaregiver, type UnitOfWork } from './unitOfWork';
+import type { UnitOfWork } from './unitOfWork';
 
 interface TransitionRequest {
   name: TransitionName;
@@ -63,26 +63,6 @@ function getDueTime(booking: Booking): Instant | null {
   return findTimeout(booking)?.dueAt ?? null;
 }
 
-/** Takes or frees the caregiver's capacity, and counts a completed booking. */
-async function syncCaregiver(unit: UnitOfWork, booking: Booking): Promise<void> {
-  const caregiver = await loadCaregiver(unit, booking.caregiverId);
-  if (!caregiver) return;
-
-  const { profile, availability } = caregiver;
-  const { [booking.id]: currentHold, ...otherHolds } = availability.holds;
-  const needsHold = HOLDING_STATUSES.includes(booking.status);
-  if (needsHold === Boolean(currentHold)) return;
-
-  const { service, startAt, endAt, dogIds } = booking;
-  const hold = { service, startAt, endAt, dogCount: dogIds.length };
-  const holds = needsHold ? { ...otherHolds, [booking.id]: hold } : otherHolds;
-  const changes: Partial<Caregiver> = { availability: { ...availability, holds } };
-  if (booking.status === 'completed') {
-    changes.profile = { ...profile, completedBookingCount: profile.completedBookingCount + 1 };
-  }
-  saveCaregiver(unit, caregiver, changes);
-}
-
 /** Adds `event` to the timeline, with every effect of the status that the booking enters. */
 export async function recordEvent(
   unit: UnitOfWork,
@@ -99,8 +79,11 @@ export async function recordEvent(
   };
   const booking = saveBooking(unit, { ...next, dueAt: getDueTime(next) });
 
-  await syncCaregiver(unit, booking);
-  await syncCareCard(unit, booking, occurredAt);
+  await Promise.all([
+    syncHold(unit, previous, booking),
+    syncOpenBookingIndex(unit, booking),
+    syncCareCard(unit, booking, occurredAt),
+  ]);
   unit.deferWrite(() => syncThreadWithBooking(unit.context, unit.transaction, booking));
   unit.deferWrite(() => syncTrailWithBooking(unit.context, unit.transaction, booking));
   if (isEarlyEnd(booking)) openBookingIncident(unit, booking, { kind: 'earlyEnd' });

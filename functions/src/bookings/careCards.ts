@@ -11,6 +11,7 @@ import { getHomeAddress } from '../../../domain/user';
 import type { ServerContext } from '../core/context';
 import { getCollection, getDocumentRef, readPages, sweepQuery } from '../core/firestore';
 import {
+  deleteDocument,
   loadDocument,
   loadRequiredDocument,
   runUnitOfWork,
@@ -29,15 +30,16 @@ async function loadCareAddress(unit: UnitOfWork, booking: Booking): Promise<Addr
 
 async function saveCareCard(unit: UnitOfWork, booking: Booking): Promise<void> {
   const isPaid = booking.status === 'paid';
-  const dogs = await Promise.all(
-    booking.dogIds.map((dogId) => loadRequiredDocument(unit, 'dogs', dogId)),
-  );
+  const [dogs, address] = await Promise.all([
+    Promise.all(booking.dogIds.map((dogId) => loadRequiredDocument(unit, 'dogs', dogId))),
+    isPaid ? loadCareAddress(unit, booking) : null,
+  ]);
   saveDocument(unit, 'careCards', booking.id, {
     bookingId: booking.id,
     participantIds: booking.participantIds,
     dogIds: booking.dogIds,
     dogs: dogs.map((dog) => toCareCardDog(dog, isPaid)),
-    address: isPaid ? await loadCareAddress(unit, booking) : null,
+    address,
     accessEndsAt: null,
   });
 }
@@ -60,7 +62,7 @@ export async function syncCareCard(
     case 'cancelled':
     case 'declined':
     case 'expired':
-      return unit.deferWrite(() => unit.transaction.delete(ref));
+      return deleteDocument(unit, 'careCards', booking.id);
   }
 }
 

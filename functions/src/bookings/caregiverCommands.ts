@@ -11,7 +11,7 @@ import { applyTransition, assertTransition } from './applyTransition';
 import { runPartyCommand } from './commands';
 import { applyDeadline, isDue } from './deadlines';
 import { matchCaregiver } from './quote';
-import { readOwnBooking } from './store';
+import { loadBooking, requireParty } from './store';
 import { loadCaregiver, loadRequiredDocument, runUnitOfWork, type UnitOfWork } from './unitOfWork';
 
 // Bounded, because the owner's time to review or report runs from the recorded end.
@@ -56,12 +56,11 @@ function clampEndTime(booking: Booking, endedAt: Instant, now: Instant): Instant
 }
 
 /** Checks the deadline against `endedAt`: an End tapped in time stands, however late it arrives. */
-export const endBooking: Handler<'bookings.end'> = async (context, input, caller) => {
-  const { party } = await readOwnBooking(context, input.bookingId, caller.id);
-  if (party !== 'caregiver') throw new AppError('forbidden');
-
-  await runUnitOfWork(context, async (unit) => {
-    const booking = await loadRequiredDocument(unit, 'bookings', input.bookingId);
+export const endBooking: Handler<'bookings.end'> = (context, input, caller) =>
+  runUnitOfWork(context, async (unit) => {
+    const booking = await loadBooking(unit, input.bookingId);
+    const party = requireParty(booking, caller.id);
+    if (party !== 'caregiver') throw new AppError('forbidden');
     if (booking.status === 'completed') return;
 
     const occurredAt = clampEndTime(booking, input.endedAt ?? unit.now, unit.now);
@@ -71,4 +70,3 @@ export const endBooking: Handler<'bookings.end'> = async (context, input, caller
       await applyTransition(unit, booking, { name: 'end', actor: party, occurredAt });
     }
   });
-};

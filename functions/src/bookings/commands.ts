@@ -2,29 +2,39 @@ import type { Booking } from '../../../domain/booking';
 import type { Party } from '../../../domain/party';
 import type { User } from '../../../domain/user';
 import type { ServerContext } from '../core/context';
-import { commitDeadline } from './deadlines';
-import { readOwnBooking } from './store';
-import { loadRequiredDocument, runUnitOfWork, type UnitOfWork } from './unitOfWork';
+import { applyDeadline, isDue } from './deadlines';
+import { loadBooking, requireParty } from './store';
+import { runUnitOfWork, type UnitOfWork } from './unitOfWork';
 
-/** Commits any deadline that has passed, then runs `command` on the booking's current state. */
+/**
+ * Runs `command` on the booking's current state. A deadline that has passed is first committed in
+ * a transaction of its own, so that the command's refusal does not roll it back.
+ */
 export async function runBookingCommand<Result>(
   context: ServerContext,
-  booking: Booking,
+  { id }: Pick<Booking, 'id'>,
   command: (unit: UnitOfWork, booking: Booking) => Promise<Result>,
 ): Promise<Result> {
-  await commitDeadline(context, booking);
-  return runUnitOfWork(context, async (unit) =>
-    command(unit, await loadRequiredDocument(unit, 'bookings', booking.id)),
-  );
+  const outcome = await runUnitOfWork(context, async (unit) => {
+    const booking = await loadBooking(unit, id);
+    if (!isDue(booking, unit.now)) return { result: await command(unit, booking) };
+
+    await applyDeadline(unit, booking);
+    return 'deadlineApplied';
+  });
+  return outcome === 'deadlineApplied'
+    ? runBookingCommand(context, { id }, command)
+    : outcome.result;
 }
 
 /** Runs a command for `caller`, who must be the booking's owner or caregiver. */
-export async function runPartyCommand<Result>(
+export function runPartyCommand<Result>(
   context: ServerContext,
   bookingId: string,
   caller: User,
   command: (unit: UnitOfWork, booking: Booking, party: Party) => Promise<Result>,
 ): Promise<Result> {
-  const { booking, party } = await readOwnBooking(context, bookingId, caller.id);
-  return runBookingCommand(context, booking, (unit, current) => command(unit, current, party));
+  return runBookingCommand(context, { id: bookingId }, (unit, booking) =>
+    command(unit, booking, requireParty(booking, caller.id)),
+  );
 }

@@ -27,9 +27,7 @@ export async function applyDeadline(unit: UnitOfWork, booking: Booking): Promise
   return saveBooking(unit, { ...booking, dueAt: null });
 }
 
-/** Uses a transaction of its own, so that the refusal of a late command does not roll it back. */
 export async function commitDeadline(context: ServerContext, booking: Booking): Promise<void> {
-  if (!isDue(booking, context.clock.now())) return;
   await runUnitOfWork(context, async (unit) =>
     applyDeadline(unit, await loadRequiredDocument(unit, 'bookings', booking.id)),
   );

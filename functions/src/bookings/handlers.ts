@@ -6,11 +6,11 @@ import { cancelBooking, getRefundQuote } from './cancellation';
 import { acceptBooking, declineBooking, endBooking, startBooking } from './caregiverCommands';
 import { getMonthEarnings } from './earnings';
 import { reportProblem } from './problemReports';
-import { buildQuote } from './quote';
+import { getQuote } from './quote';
 import { requestBooking } from './request';
 
 export const bookingHandlers: Handlers<typeof bookingActions> = {
-  'bookings.getQuote': buildQuote,
+  'bookings.getQuote': getQuote,
   'bookings.request': requestBooking,
   'bookings.accept': acceptBooking,
   'bookings.decline': declineBooking,

@@ -7,7 +7,7 @@ export function getOwnerLockRef(db: Firestore, ownerId: string) {
 }
 
 /**
- * Serializes one owner's requests, payments and new threads, so that their limits can be queried
+ * Serializes the creation of one owner's threads, so that their daily count can be queried
  * outside the transaction. In the emulator, a query inside one locks the whole collection.
  */
 export async function acquireOwnerLock(unit: UnitOfWork, ownerId: string): Promise<void> {

@@ -1,5 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
+import { dropExpiredHolds } from '../../../domain/availability';
 import type { CareArea, Quote } from '../../../domain/booking';
 import { getBoroughName, type BoroughId } from '../../../domain/boroughs';
 import type { Caregiver } from '../../../domain/caregiver';
@@ -10,11 +9,12 @@ import { toPublicPin } from '../../../domain/geo';
 import { buildCareRequest, buildOffer, matchOffer } from '../../../domain/offer';
 import type { Price } from '../../../domain/price';
 import { findScheduleError, isStay, type Schedule } from '../../../domain/schedule';
+import type { Instant } from '../../../domain/time';
 import { getHomeAddress, type User } from '../../../domain/user';
 import { readCaregiver } from '../caregivers/store';
 import { isPairBlocked } from '../chat/blocks';
-import type { ServerContext } from '../core/context';
 import { readDocument } from '../core/firestore';
+import type { Handler } from '../core/handlers';
 
 export function getWalkArea(owner: User): CareArea {
   const { borough, neighborhood } = owner;
@@ -44,22 +44,22 @@ function isBookableDog(dog: Dog | null, owner: User): dog is Dog {
   return dog?.ownerId === owner.id && !dog.archived;
 }
 
-export async function buildQuote(
-  { db, clock }: ServerContext,
-  { caregiverId, dogIds, service, startAt, endAt }: ParsedInput<'bookings.getQuote'>,
-  owner: User,
-  transaction?: Transaction,
-): Promise<Quote> {
+interface QuoteSources {
+  owner: User;
+  caregiver: Caregiver | null;
+  isBlocked: boolean;
+  dogs: (Dog | null)[];
+}
+
+export function buildQuote(
+  { caregiverId, service, startAt, endAt }: ParsedInput<'bookings.getQuote'>,
+  { owner, caregiver, isBlocked, dogs }: QuoteSources,
+  now: Instant,
+): Quote {
   if (caregiverId === owner.id) throw new AppError('selfBooking');
   const schedule = { service, startAt, endAt };
-  const scheduleError = findScheduleError(schedule, clock.now());
+  const scheduleError = findScheduleError(schedule, now);
   if (scheduleError) throw new AppError(scheduleError);
-
-  const [caregiver, isBlocked, dogs] = await Promise.all([
-    readCaregiver(db, caregiverId, transaction),
-    isPairBlocked(db, { ownerId: owner.id, caregiverId }, transaction),
-    Promise.all(dogIds.map((dogId) => readDocument(db, 'dogs', dogId, transaction))),
-  ]);
   if (!caregiver || isBlocked) throw new AppError('caregiverUnavailable');
   if (!dogs.every((dog) => isBookableDog(dog, owner))) throw new AppError('dogNotFound');
 
@@ -77,3 +77,15 @@ export async function buildQuote(
   const price = matchCaregiver(caregiver, care);
   return { ...care, ...price, caregiverId, caregiver: { displayName, photoUrl } };
 }
+
+export const getQuote: Handler<'bookings.getQuote'> = async ({ db, clock }, input, owner) => {
+  const { caregiverId, dogIds } = input;
+  const [storedCaregiver, isBlocked, dogs] = await Promise.all([
+    readCaregiver(db, caregiverId),
+    isPairBlocked(db, { ownerId: owner.id, caregiverId }),
+    Promise.all(dogIds.map((dogId) => readDocument(db, 'dogs', dogId))),
+  ]);
+  const now = clock.now();
+  const caregiver = storedCaregiver && dropExpiredHolds(storedCaregiver, now);
+  return buildQuote(input, { owner, caregiver, isBlocked, dogs }, now);
+};

@@ -2,24 +2,22 @@ import { isDeepStrictEqual } from 'node:util';
 
 import {
   buildBookingReference,
-  UNPAID_STATUSES,
   type Booking,
+  type OpenBookingEntry,
   type Quote,
 } from '../../../domain/booking';
 import type { ParsedInput } from '../../../domain/contract';
 import { AppError } from '../../../domain/errors';
 import { LIMITS } from '../../../domain/limits';
 import type { Instant } from '../../../domain/time';
-import { isBookingOpen } from '../../../domain/transitions';
 import { toPublicIdentity, type User } from '../../../domain/user';
+import { isPairBlocked } from '../chat/blocks';
 import { createThreadIfMissing } from '../chat/createThread';
-import { getCollection, readQuery } from '../core/firestore';
 import type { Handler } from '../core/handlers';
 import { recordEvent } from './applyTransition';
-import { acquireOwnerLock } from './ownerLock';
+import { listOverlappingBookings, loadOpenBookings } from './openBookingIndex';
 import { buildQuote } from './quote';
-import { readOverlappingBookings } from './store';
-import { loadDocument, runUnitOfWork, type UnitOfWork } from './unitOfWork';
+import { loadCaregiver, loadDocument, runUnitOfWork } from './unitOfWork';
 
 const REQUEST_FIELDS = ['caregiverId', 'dogIds', 'service', 'startAt', 'endAt'] as const;
 
@@ -50,26 +48,17 @@ function buildBooking(id: string, quote: Quote, owner: User, createdAt: Instant)
   };
 }
 
-async function assertOpenRequestLimit(unit: UnitOfWork, ownerId: string): Promise<void> {
-  // The filter on `dueAt` leaves out requests whose expiry the sweep has not recorded yet.
-  const query = getCollection(unit.context.db, 'bookings')
-    .where('ownerId', '==', ownerId)
-    .where('status', 'in', UNPAID_STATUSES)
-    .where('dueAt', '>', unit.now)
-    .limit(LIMITS.openRequestsPerOwner);
-  const openRequests = await readQuery(query);
-  if (openRequests.length >= LIMITS.openRequestsPerOwner) throw new AppError('tooManyOpenRequests');
+function assertOpenRequestLimit(openBookings: OpenBookingEntry[]): void {
+  const unpaidCount = openBookings.filter(({ expiresAt }) => expiresAt !== null).length;
+  if (unpaidCount >= LIMITS.openRequestsPerOwner) throw new AppError('tooManyOpenRequests');
 }
 
-async function assertDogsAvailable(unit: UnitOfWork, booking: Booking): Promise<void> {
-  const overlappingBookings = (await readOverlappingBookings(unit.context, booking)).filter(
-    (other) => isBookingOpen(other, unit.now),
-  );
+function assertDogsAvailable(openBookings: OpenBookingEntry[], booking: Booking): void {
+  const overlappingBookings = listOverlappingBookings(openBookings, booking);
   for (const dog of booking.dogs) {
     const dogBookings = overlappingBookings.filter((other) => other.dogIds.includes(dog.id));
-    if (dogBookings.some((other) => !UNPAID_STATUSES.includes(other.status))) {
-      throw new AppError('dogAlreadyBooked', { dogName: dog.name });
-    }
+    const hasPaidBooking = dogBookings.some(({ expiresAt }) => expiresAt === null);
+    if (hasPaidBooking) throw new AppError('dogAlreadyBooked', { dogName: dog.name });
     if (dogBookings.length >= LIMITS.overlappingRequestsPerDog) {
       throw new AppError('tooManyOverlappingRequests', { dogName: dog.name });
     }
@@ -82,19 +71,25 @@ export const requestBooking: Handler<'bookings.request'> = (context, input, call
     if (existing?.ownerId === caller.id && isSameRequest(existing, input)) return;
     if (existing) throw new AppError('invalidInput', { field: 'bookingId' });
 
-    // Read inside the transaction, so that the request cannot race with the account's deletion.
-    const owner = await loadDocument(unit, 'users', caller.id);
+    const { caregiverId, dogIds } = input;
+    const [owner, caregiver, isBlocked, dogs, openBookings] = await Promise.all([
+      // Read inside the transaction, so that the request cannot race with the account's deletion.
+      loadDocument(unit, 'users', caller.id),
+      loadCaregiver(unit, caregiverId),
+      isPairBlocked(context.db, { ownerId: caller.id, caregiverId }, unit.transaction),
+      Promise.all(dogIds.map((dogId) => loadDocument(unit, 'dogs', dogId))),
+      loadOpenBookings(unit, caller.id),
+    ]);
     if (!owner) throw new AppError('profileRequired');
 
-    const quote = await buildQuote(context, input, owner, unit.transaction);
+    const quote = buildQuote(input, { owner, caregiver, isBlocked, dogs }, unit.now);
     if (quote.totalCents !== input.expectedTotalCents) {
       throw new AppError('priceChanged', { totalCents: quote.totalCents });
     }
 
     const booking = buildBooking(input.bookingId, quote, owner, unit.now);
-    await acquireOwnerLock(unit, owner.id);
-    await assertOpenRequestLimit(unit, owner.id);
-    await assertDogsAvailable(unit, booking);
+    assertOpenRequestLimit(openBookings);
+    assertDogsAvailable(openBookings, booking);
     await createThreadIfMissing(unit, booking);
     await recordEvent(unit, booking, {
       status: 'requested',

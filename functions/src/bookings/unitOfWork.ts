@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { dropExpiredHolds } from '../../../domain/availability';
 import type { Caregiver } from '../../../domain/caregiver';
 import type { CollectionName, Collections } from '../../../domain/collections';
 import type { Instant } from '../../../domain/time';
@@ -15,6 +16,8 @@ export interface UnitOfWork {
   context: ServerContext;
   transaction: Transaction;
   now: Instant;
+  /** The documents read or saved so far, by path, so that none is read twice. */
+  documents: Map<string, unknown>;
   /** The caregivers read so far, by id, with their deferred changes. */
   caregivers: Map<string, Caregiver | null>;
   deferWrite(write: () => void): void;
@@ -33,6 +36,7 @@ export async function runUnitOfWork<Result>(
       context,
       transaction,
       now: context.clock.now(),
+      documents: new Map(),
       caregivers: new Map(),
       deferWrite: (write) => writes.push(write),
       runAfterCommit: (task) => tasks.push(task),
@@ -45,12 +49,16 @@ export async function runUnitOfWork<Result>(
   return committed.result;
 }
 
-export function loadDocument<Name extends CollectionName>(
+export async function loadDocument<Name extends CollectionName>(
   unit: UnitOfWork,
   name: Name,
   id: string,
 ): Promise<Collections[Name] | null> {
-  return readDocument(unit.context.db, name, id, unit.transaction);
+  const { path } = getDocumentRef(unit.context.db, name, id);
+  if (!unit.documents.has(path)) {
+    unit.documents.set(path, await readDocument(unit.context.db, name, id, unit.transaction));
+  }
+  return unit.documents.get(path) as Collections[Name] | null;
 }
 
 /** Loads a document that an invariant guarantees. Its absence is a bug, not a refusal. */
@@ -71,19 +79,26 @@ export function saveDocument<Name extends CollectionName>(
   document: Collections[Name],
 ): void {
   const ref: FirebaseFirestore.DocumentReference = getDocumentRef(unit.context.db, name, id);
+  unit.documents.set(ref.path, document);
   unit.deferWrite(() => unit.transaction.set(ref, document));
 }
 
-/** Returns null once the caregiver's account has been deleted. */
+export function deleteDocument(unit: UnitOfWork, name: CollectionName, id: string): void {
+  const ref = getDocumentRef(unit.context.db, name, id);
+  unit.documents.set(ref.path, null);
+  unit.deferWrite(() => unit.transaction.delete(ref));
+}
+
+/** Leaves out expired holds. Returns null once the caregiver's account has been deleted. */
 export async function loadCaregiver(
   unit: UnitOfWork,
   caregiverId: string,
 ): Promise<Caregiver | null> {
-  const caregiver =
-    unit.caregivers.get(caregiverId) ??
-    (await readCaregiver(unit.context.db, caregiverId, unit.transaction));
-  unit.caregivers.set(caregiverId, caregiver);
-  return caregiver;
+  if (!unit.caregivers.has(caregiverId)) {
+    const stored = await readCaregiver(unit.context.db, caregiverId, unit.transaction);
+    unit.caregivers.set(caregiverId, stored && dropExpiredHolds(stored, unit.now));
+  }
+  return unit.caregivers.get(caregiverId) ?? null;
 }
 
 export function saveCaregiver(

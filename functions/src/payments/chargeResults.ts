@@ -2,8 +2,8 @@ import { UNPAID_STATUSES, type Booking } from '../../../domain/booking';
 import type { Payment } from '../../../domain/payment';
 import { applyTransition } from '../bookings/applyTransition';
 import { applyDeadline } from '../bookings/deadlines';
-import { acquireOwnerLock } from '../bookings/ownerLock';
-import { readOverlappingBookings, saveBooking } from '../bookings/store';
+import { listOverlappingBookings, loadOpenBookings } from '../bookings/openBookingIndex';
+import { saveBooking } from '../bookings/store';
 import {
   loadRequiredDocument,
   runUnitOfWork,
@@ -30,8 +30,8 @@ async function confirmBooking(unit: UnitOfWork, booking: Booking): Promise<void>
   await applyTransition(unit, { ...booking, area }, { name: 'pay', actor: 'owner' });
 
   // In the same transaction, so that a simultaneous payment finds its booking cancelled.
-  await acquireOwnerLock(unit, booking.ownerId);
-  for (const { id } of await readOverlappingBookings(unit.context, booking)) {
+  const openBookings = await loadOpenBookings(unit, booking.ownerId);
+  for (const { id } of listOverlappingBookings(openBookings, booking)) {
     const overlapping = await loadRequiredDocument(unit, 'bookings', id);
     await closeUnpaidBooking(unit, overlapping, OVERLAP_REASON);
   }
@@ -66,17 +66,22 @@ async function recordCapture(unit: UnitOfWork, attempt: Payment, providerRef: st
   });
 }
 
-/** Records the gateway's answer. A capture either confirms the booking or is refunded whole. */
+/**
+ * Records the gateway's answer, and returns the booking after it. A capture either confirms the
+ * booking or is refunded whole.
+ */
 export function recordChargeResult(
   context: ServerContext,
   paymentId: string,
   result: ChargeResult,
-): Promise<void> {
+): Promise<Booking> {
   return runUnitOfWork(context, async (unit) => {
     const payment = await loadRequiredDocument(unit, 'payments', paymentId);
     const isCaptureRecorded = payment.providerRef !== null;
-    if (isCaptureRecorded) return;
-    if (result.status === 'declined') return recordFailure(unit, payment);
-    return recordCapture(unit, payment, result.providerRef);
+    if (!isCaptureRecorded) {
+      if (result.status === 'declined') await recordFailure(unit, payment);
+      else await recordCapture(unit, payment, result.providerRef);
+    }
+    return loadRequiredDocument(unit, 'bookings', payment.bookingId);
   });
 }

@@ -9,7 +9,7 @@ import type { Payment } from '../../../domain/payment';
 import { MINUTE_MS } from '../../../domain/time';
 import { hasAppliedTransition } from '../../../domain/transitions';
 import { runPartyCommand } from '../bookings/commands';
-import { readBooking, saveBooking } from '../bookings/store';
+import { saveBooking } from '../bookings/store';
 import { loadDocument, saveDocument, type UnitOfWork } from '../bookings/unitOfWork';
 import type { Handler } from '../core/handlers';
 import type { ChargeResult, PaymentGateway } from '../ports/paymentGateway';
@@ -34,7 +34,9 @@ async function recordChargeIntent(
   if (paymentError) throw paymentError;
 
   const id = booking.pendingPaymentId ?? randomUUID();
-  const previousAttempt = await loadDocument(unit, 'payments', id);
+  const previousAttempt = booking.pendingPaymentId
+    ? await loadDocument(unit, 'payments', id)
+    : null;
   const payment: Payment = {
     id,
     bookingId: booking.id,
@@ -76,9 +78,7 @@ export const payBooking: Handler<'bookings.pay'> = async (context, input, caller
   const result = await sendCharge(gateway, payment, input.walletToken);
   if (!result) throw new AppError('paymentPending');
 
-  await recordChargeResult(context, payment.id, result);
+  const booking = await recordChargeResult(context, payment.id, result);
   if (result.status === 'declined') throw new AppError('paymentDeclined');
-
-  const booking = await readBooking(context, input.bookingId);
   if (!hasAppliedTransition(booking, 'pay', 'owner')) throw new AppError('paymentReversed');
 };

@@ -16,11 +16,17 @@ export async function findPaymentError(
   unit: UnitOfWork,
   booking: Booking,
 ): Promise<AppError | null> {
+  const [caregiver, { borough }] = await Promise.all([
+    loadCaregiver(unit, booking.caregiverId),
+    loadCurrentArea(unit, booking),
+  ]);
   const refusal = await findRefusal(unit, booking, { name: 'pay', actor: 'owner' });
   if (refusal) return new AppError(refusal);
 
-  const { borough } = await loadCurrentArea(unit, booking);
-  if (borough === booking.area.borough) return null;
-  const caregiver = await loadCaregiver(unit, booking.caregiverId);
-  return caregiver?.profile.walkAreas.includes(borough) ? null : buildWalkAreaError(borough);
+  // A transaction that began after `unit.now` may have dropped the hold and reused its capacity.
+  if (!caregiver?.availability.holds[booking.id]) return new AppError('deadlinePassed');
+
+  const isAreaServed =
+    borough === booking.area.borough || caregiver.profile.walkAreas.includes(borough);
+  return isAreaServed ? null : buildWalkAreaError(borough);
 }

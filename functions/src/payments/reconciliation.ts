@@ -14,7 +14,10 @@ async function resolvePendingCharge(context: ServerContext, payment: Payment): P
 
   const lookedUpAt = context.clock.now();
   const result = await context.paymentGateway.findCharge(payment.id);
-  if (result) return recordChargeResult(context, payment.id, result);
+  if (result) {
+    await recordChargeResult(context, payment.id, result);
+    return;
+  }
 
   await runUnitOfWork(context, async (unit) => {
     // Read again, because the owner may have retried since the lookup.

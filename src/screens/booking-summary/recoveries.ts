@@ -17,6 +17,7 @@ const RECOVERIES: Partial<Record<ErrorCode, Recovery>> = {
   caregiverUnavailable: 'search',
   selfBooking: 'search',
   dogAlreadyBooked: 'bookings',
+  tooManyNewThreads: 'bookings',
   tooManyOpenRequests: 'bookings',
   tooManyOverlappingRequests: 'bookings',
 };

@@ -7,7 +7,7 @@ import { buildSchedule } from '../../../dev/factories/bookings';
 import { DEFAULT_SERVICES } from '../../../dev/factories/caregivers';
 import { createDog, createOwner } from '../../../dev/factories/users';
 import { DAY_MS, MINUTE_MS } from '../../../domain/time';
-import { collectOutcomes, createScenario, STAY } from '../../support/bookings';
+import { collectOutcomes, createScenario, STAY, STAY_TOTAL_CENTS } from '../../support/bookings';
 import { TEST_START_TIME } from '../../support/server';
 
 const HIGHER_RATES = {
@@ -141,6 +141,23 @@ describe('request', () => {
       details: { dogName: 'Canela' },
     });
     await expect(requestWalk(STAY.endAt)).resolves.toBeDefined();
+  });
+
+  test('is allowed again once the paid booking is cancelled', async () => {
+    const { createBooking, cancelBooking } = await createScenario();
+    await cancelBooking(await createBooking('paid'), STAY_TOTAL_CENTS);
+
+    await expect(createBooking('requested')).resolves.toBeDefined();
+  });
+
+  test('leaves no index of open bookings after the last one expires', async () => {
+    const { clock, createBooking, runSweeps, readCollection } = await createScenario();
+    await createBooking('requested');
+    clock.advanceTime(DAY_MS);
+
+    await runSweeps();
+
+    expect(await readCollection('openBookingIndexes')).toEqual([]);
   });
 
   test('allows an owner twenty open requests, until they expire', async () => {
