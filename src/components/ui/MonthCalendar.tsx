@@ -12,6 +12,9 @@ import { AppText } from './AppText';
 import { CalendarDayCell, type DayAppearance } from './CalendarDayCell';
 import { IconButton } from './IconButton';
 
+// Seven touch targets of 44 px. In a narrower parent, the grid overflows equally on both sides.
+const TOUCHABLE_GRID_CLASSES = 'w-full min-w-[308px] self-center';
+
 interface MonthCalendarProps {
   /** Today in Mexico City. The calendar runs from this day to two years ahead. */
   today: Day;
@@ -40,7 +43,7 @@ export function MonthCalendar({
     setMonth(toDateId(addMonths(parseISO(month), monthCount)));
 
   return (
-    <View className="gap-1">
+    <View className={`gap-1 ${onDayPress ? TOUCHABLE_GRID_CLASSES : ''}`}>
       <View className="flex-row items-center justify-between">
         <IconButton
           icon="chevron-back"

@@ -69,7 +69,8 @@ export function AvailabilityCalendar({
   }
 
   return (
-    <Card className="gap-3">
+    // The minimum width keeps the card around the 308 px grid on a 320 px screen.
+    <Card className="w-full min-w-[312px] gap-3 self-center">
       <View className="-mx-3">
         <MonthCalendar today={today} getDayAppearance={getDayAppearance} onDayPress={onDayPress} />
       </View>
