@@ -3,24 +3,18 @@ import * as z from 'zod';
 
 import { pesosTextSchema, reasonSchema } from '../../../../domain/fields';
 import { calculatePercentage, parsePesos, type Cents } from '../../../../domain/money';
+import { DecisionSheet, type DecisionSheetProps } from '../../../components/form/DecisionSheet';
 import { FormTextField } from '../../../components/form/FormTextField';
-import { AppText } from '../../../components/ui/AppText';
-import { Button } from '../../../components/ui/Button';
-import { ErrorNotice } from '../../../components/ui/Notice';
 import { PillGroup } from '../../../components/ui/Pill';
-import { Sheet } from '../../../components/ui/Sheet';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { adminRefundText as text } from '../../../i18n/admin';
 import { formatMoney } from '../../../i18n/format';
 
-interface RefundFormSheetProps {
+interface RefundFormSheetProps extends Pick<DecisionSheetProps, 'isSaving' | 'error' | 'onClose'> {
   /** A cancellation may refund nothing. A refund on its own may not. */
   purpose: 'refund' | 'cancellation';
   refundableCents: Cents;
-  isSaving: boolean;
-  error: Error | null;
   onConfirm: (amountCents: Cents, reason: string) => void;
-  onClose: () => void;
 }
 
 function buildFormSchema(minCents: Cents, maxCents: Cents) {
@@ -30,7 +24,12 @@ function buildFormSchema(minCents: Cents, maxCents: Cents) {
   return z.object({ amount, reason: reasonSchema });
 }
 
-export function RefundFormSheet({ purpose, refundableCents, ...props }: RefundFormSheetProps) {
+export function RefundFormSheet({
+  purpose,
+  refundableCents,
+  onConfirm,
+  ...sheetProps
+}: RefundFormSheetProps) {
   const { title, message, confirm } = text[purpose];
   const minCents = purpose === 'refund' ? 1 : 0;
   const { control, handleSubmit, setValue, formState } = useZodForm(
@@ -45,23 +44,15 @@ export function RefundFormSheet({ purpose, refundableCents, ...props }: RefundFo
   ];
 
   return (
-    <Sheet
+    <DecisionSheet
+      {...sheetProps}
       title={title}
-      hasUnsavedChanges={formState.dirtyFields.reason}
-      onClose={props.onClose}
-      footer={
-        <>
-          <ErrorNotice error={props.error} />
-          <Button
-            variant={purpose === 'refund' ? 'primary' : 'danger'}
-            label={confirm(typedCents)}
-            isLoading={props.isSaving}
-            onPress={handleSubmit(({ amount, reason }) => props.onConfirm(amount, reason))}
-          />
-        </>
-      }
+      message={message}
+      confirmLabel={confirm(typedCents)}
+      isDestructive={purpose === 'cancellation'}
+      hasUnsavedChanges={Boolean(formState.dirtyFields.reason)}
+      onConfirm={handleSubmit(({ amount, reason }) => onConfirm(amount, reason))}
     >
-      <AppText color="secondary">{message}</AppText>
       <PillGroup
         label={text.presetsLabel}
         options={presets.filter(({ value }) => value >= minCents)}
@@ -77,6 +68,6 @@ export function RefundFormSheet({ purpose, refundableCents, ...props }: RefundFo
         selectTextOnFocus
       />
       <FormTextField multiline control={control} name="reason" label={text.reason} />
-    </Sheet>
+    </DecisionSheet>
   );
 }
