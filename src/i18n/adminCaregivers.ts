@@ -5,7 +5,6 @@ export const verificationQueueText = {
   emptyTitle: 'Nada por revisar',
   emptyText: 'Las solicitudes nuevas aparecerán aquí, de la más antigua a la más reciente.',
   submitted: (ageMs: number) => `Enviada ${formatAge(ageMs)}`,
-  truncated: (count: number) => `Ves las ${count} más antiguas. Al resolverlas aparecerán más.`,
   kinds: { identity: 'Solo identidad', home: 'Con hogar', move: 'Cambio de dirección' },
 };
 
@@ -18,7 +17,6 @@ export const caregiverDirectoryText = {
   moreResults: 'Hay más coincidencias. Agrega el apellido o busca por teléfono.',
   suspendedTitle: 'Perfiles suspendidos',
   noneSuspended: 'No hay perfiles suspendidos.',
-  moreSuspended: 'Puede haber más. Búscalos por nombre o teléfono.',
   suspended: 'Perfil suspendido',
   statuses: {
     none: 'Sin verificar',
@@ -57,6 +55,13 @@ export const adminVerificationText = {
   notPendingText: 'Esta solicitud ya no está en revisión.',
   openCaregiver: 'Ver cuidador',
   approve: 'Aprobar',
+  approveConfirmation: (hasHome: boolean) => ({
+    title: '¿Aprobar la solicitud?',
+    message: hasHome
+      ? 'Su perfil dirá que revisamos su identidad y su hogar. No se puede deshacer.'
+      : 'Su perfil dirá que revisamos su identidad. No se puede deshacer.',
+    confirmLabel: 'Sí, aprobar',
+  }),
   approved: 'Solicitud aprobada',
   reject: 'Rechazar',
   rejected: 'Solicitud rechazada',
@@ -90,6 +95,8 @@ export const adminCaregiverText = {
   title: 'Cuidador',
   phone: 'Teléfono',
   pendingTitle: 'Tiene una solicitud en revisión',
+  approvedIdentity: 'Identidad aprobada',
+  approvedHome: 'Hogar aprobado',
   openBookings: 'Reservas abiertas',
   noOpenBookings: 'No tiene reservas abiertas.',
   suspendedBookings: 'La suspensión no cancela estas reservas. Abre cada una para resolverla.',

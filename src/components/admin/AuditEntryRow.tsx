@@ -5,7 +5,7 @@ import { buildBookingReference } from '../../../domain/booking';
 import { useListener } from '../../hooks/useListener';
 import { auditText } from '../../i18n/admin';
 import { formatDateTime, formatMoney } from '../../i18n/format';
-import { createOperatorDocumentSource } from '../../services/operatorSources';
+import { createOperatorDocumentSource } from '../../services/admin';
 import type { IconName } from '../ui/Icon';
 import { RecordRow } from './RecordRow';
 

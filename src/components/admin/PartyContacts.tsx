@@ -6,7 +6,7 @@ import { formatPhone } from '../../../domain/phone';
 import type { User } from '../../../domain/user';
 import { useListener } from '../../hooks/useListener';
 import { contactText } from '../../i18n/admin';
-import { createOperatorDocumentSource } from '../../services/operatorSources';
+import { createOperatorDocumentSource } from '../../services/admin';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,6 +1,6 @@
 import type { CollectionName, Collections } from '../../../domain/collections';
 import { AppError } from '../../../domain/errors';
-import { createOperatorDocumentSource } from '../../services/operatorSources';
+import { createOperatorDocumentSource } from '../../services/admin';
 import type { Resource } from '../resource';
 import { useListener } from '../useListener';
 

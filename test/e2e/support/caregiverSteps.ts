@@ -104,5 +104,6 @@ export async function openSubmission(page: Page, fullName: string) {
 export async function approveCaregiver(page: Page, fullName: string) {
   await openSubmission(page, fullName);
   await page.getByRole('button', { name: 'Aprobar', exact: true }).click();
+  await page.getByRole('button', { name: 'Sí, aprobar' }).click();
   await expect(page.getByText('Solicitud aprobada')).toBeVisible();
 }

@@ -50,6 +50,20 @@ describe('AdminScreen', () => {
     expect(await screen.findByText('Reporte 20')).toBeTruthy();
   });
 
+  test('returns to the previous page when a later one has become empty', async () => {
+    const incidents = Array.from({ length: 21 }, (_, index) =>
+      buildIncident({ id: `incident${index}` }),
+    );
+    backend.queries.incidents = (queryKey) =>
+      queryKey.endsWith('after=incident19') ? [] : incidents;
+    await renderScreen(AdminScreen);
+
+    await pressButton('Página siguiente');
+
+    expect(await screen.findByText('Página 1')).toBeTruthy();
+    expect(screen.queryByText('Nada por atender')).toBeNull();
+  });
+
   test('shows the count of each booking status, marked if it is capped', async () => {
     backend.actions['admin.countBookings'] = () => ({ paid: 3, completed: 1000 });
 
@@ -88,6 +102,13 @@ describe('AdminBookingScreen', () => {
     fireEvent.press(confirmButton);
 
     expect(await screen.findByRole('alert', { name: message })).toBeTruthy();
+  });
+
+  test("offers no refund on the operator's own booking", async () => {
+    await renderBooking({ status: 'paid', ownerId: OPERATOR.id });
+
+    expect(await screen.findByText(/otra persona del equipo/)).toBeTruthy();
+    expect(screen.queryByText('Reembolsar')).toBeNull();
   });
 
   test('cancels an unpaid booking with only a reason', async () => {

@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { Booking } from '../../../../domain/booking';
 import { getRefundableCents } from '../../../../domain/refunds';
 import { getEffectiveStatus, TRANSITIONS } from '../../../../domain/transitions';
+import { DecisionBar } from '../../../components/admin/DecisionBar';
 import { Button } from '../../../components/ui/Button';
 import { Page } from '../../../components/ui/Page';
 import { ResourceView } from '../../../components/ui/ResourceView';
@@ -24,7 +24,7 @@ export function AdminBookingScreen({ route }: StaticScreenProps<{ bookingId: str
   const canCancel = booking && TRANSITIONS.cancel.from.includes(getEffectiveStatus(booking, now));
   const canRefund = booking && getRefundableCents(booking) > 0;
   const footer = (canCancel || canRefund) && (
-    <View className="w-full max-w-column flex-row flex-wrap gap-2 self-center">
+    <DecisionBar affectedUserIds={[booking.ownerId, booking.caregiverId]}>
       {canCancel && (
         <Button
           variant="dangerOutline"
@@ -40,7 +40,7 @@ export function AdminBookingScreen({ route }: StaticScreenProps<{ bookingId: str
           onPress={() => setBookingToRefund(booking)}
         />
       )}
-    </View>
+    </DecisionBar>
   );
 
   return (

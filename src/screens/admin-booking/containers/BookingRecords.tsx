@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '../../../../domain/booking';
 import { getEffectiveStatus } from '../../../../domain/transitions';
 import { IncidentRow } from '../../../components/admin/IncidentRow';
+import { PagedList } from '../../../components/admin/PagedList';
 import { PartyContacts } from '../../../components/admin/PartyContacts';
 import { SubjectAuditLog } from '../../../components/admin/SubjectAuditLog';
 import { TwoColumns } from '../../../components/admin/TwoColumns';
@@ -11,13 +12,10 @@ import { QuotePriceCard } from '../../../components/booking/QuotePriceCard';
 import { LiveServiceLink } from '../../../components/tracking/LiveServiceLink';
 import { AppText } from '../../../components/ui/AppText';
 import { LinkRow } from '../../../components/ui/LinkRow';
-import { ResourceView } from '../../../components/ui/ResourceView';
 import { Section } from '../../../components/ui/Section';
-import { Skeleton } from '../../../components/ui/Skeleton';
-import { useListener } from '../../../hooks/useListener';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { adminBookingText as text } from '../../../i18n/admin';
-import { createMatchSource } from '../../../services/admin';
+import { createMatchQuery } from '../../../services/admin';
 import { BookingOverview } from '../components/BookingOverview';
 import { PaymentCard } from '../components/PaymentCard';
 
@@ -35,30 +33,35 @@ function ServiceReportLink({ booking }: { booking: Booking }) {
 }
 
 function Incidents({ bookingId }: { bookingId: string }) {
-  const { data: incidents } = useListener(createMatchSource('incidents', 'bookingId', bookingId));
-  if (!incidents?.length) return null;
   return (
-    <Section title={text.incidents}>
-      {incidents.map((incident) => (
-        <IncidentRow key={incident.id} incident={incident} />
-      ))}
-    </Section>
+    <PagedList
+      query={createMatchQuery('incidents', 'bookingId', bookingId)}
+      emptyState={null}
+      skeletonRowCount={1}
+    >
+      {(incidents) => (
+        <Section title={text.incidents}>
+          {incidents.map((incident) => (
+            <IncidentRow key={incident.id} incident={incident} />
+          ))}
+        </Section>
+      )}
+    </PagedList>
   );
 }
 
 function Payments({ bookingId }: { bookingId: string }) {
-  const resource = useListener(createMatchSource('payments', 'bookingId', bookingId));
   return (
     <Section title={text.payments}>
-      <ResourceView resource={resource} skeleton={<Skeleton rowCount={1} />}>
+      <PagedList
+        query={createMatchQuery('payments', 'bookingId', bookingId)}
+        emptyState={<AppText color="secondary">{text.noPayments}</AppText>}
+        skeletonRowCount={1}
+      >
         {(payments) =>
-          payments.length > 0 ? (
-            payments.map((payment) => <PaymentCard key={payment.id} payment={payment} />)
-          ) : (
-            <AppText color="secondary">{text.noPayments}</AppText>
-          )
+          payments.map((payment) => <PaymentCard key={payment.id} payment={payment} />)
         }
-      </ResourceView>
+      </PagedList>
     </Section>
   );
 }

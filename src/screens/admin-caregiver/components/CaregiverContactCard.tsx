@@ -4,7 +4,7 @@ import type { CaregiverProfile } from '../../../../domain/caregiver';
 import { formatPhone } from '../../../../domain/phone';
 import type { User } from '../../../../domain/user';
 import { WhatsAppButton } from '../../../components/admin/WhatsAppButton';
-import { describeCaregiverStatus } from '../../../components/caregiver-admin/CaregiverRow';
+import { describeCaregiverStatus } from '../../../components/admin/CaregiverRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Chip } from '../../../components/ui/Chip';

@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState } from 'react';
 
 import type { Instant } from '../../../../domain/time';
+import { getDraftHome } from '../../../../domain/verification';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Page } from '../../../components/ui/Page';
@@ -16,6 +17,7 @@ export function AdminVerificationScreen({ route }: StaticScreenProps<{ caregiver
   const navigation = useNavigation();
   const record = useCaregiverRecord(caregiverId);
   const verification = record.data?.verification;
+  const hasHome = Boolean(verification && getDraftHome(verification));
   const pendingVersion = verification?.status === 'pending' ? verification.submittedAt : null;
 
   // The listener must not replace the submission unnoticed, so the operator opens each version.
@@ -29,7 +31,13 @@ export function AdminVerificationScreen({ route }: StaticScreenProps<{ caregiver
       title={text.title}
       subtitle={verification?.fullName}
       footer={
-        canDecide && <DecisionButtons caregiverId={caregiverId} submittedAt={pendingVersion} />
+        canDecide && (
+          <DecisionButtons
+            caregiverId={caregiverId}
+            submittedAt={pendingVersion}
+            hasHome={hasHome}
+          />
+        )
       }
     >
       <ResourceView resource={record}>
@@ -44,7 +52,9 @@ export function AdminVerificationScreen({ route }: StaticScreenProps<{ caregiver
               <Button
                 variant="secondary"
                 label={text.openCaregiver}
-                onPress={() => navigation.navigate('AdminCaregiver', { caregiverId })}
+                onPress={() =>
+                  navigation.navigate('AdminCaregiver', { caregiverId }, { pop: true })
+                }
               />
             </EmptyState>
           ) : (

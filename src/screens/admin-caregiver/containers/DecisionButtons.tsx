@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { ActionInput } from '../../../../domain/contract';
-import { AppError } from '../../../../domain/errors';
+import { DecisionBar } from '../../../components/admin/DecisionBar';
 import { ReasonSheet } from '../../../components/form/ReasonSheet';
 import { Button } from '../../../components/ui/Button';
-import { ErrorNotice } from '../../../components/ui/Notice';
 import { useActionMutation } from '../../../hooks/useActionMutation';
-import { useUserId } from '../../../hooks/useCurrentUser';
+import { useConfirm } from '../../../hooks/useConfirm';
 import { useToast } from '../../../hooks/useToast';
 import { adminVerificationText as text } from '../../../i18n/adminCaregivers';
 
-export function DecisionButtons(submission: ActionInput<'admin.approveVerification'>) {
+type DecisionButtonsProps = ActionInput<'admin.approveVerification'> & { hasHome: boolean };
+
+export function DecisionButtons({ hasHome, ...submission }: DecisionButtonsProps) {
   const navigation = useNavigation();
-  const isOwnSubmission = useUserId() === submission.caregiverId;
+  const requestConfirmation = useConfirm();
   const { showToast } = useToast();
   const [isRejecting, setIsRejecting] = useState(false);
 
@@ -30,20 +30,23 @@ export function DecisionButtons(submission: ActionInput<'admin.approveVerificati
     onError: undefined,
   });
 
-  if (isOwnSubmission) return <ErrorNotice error={new AppError('selfDecision')} />;
+  async function approveSubmission() {
+    if (await requestConfirmation(text.approveConfirmation(hasHome))) approval.mutate(submission);
+  }
+
   return (
-    <View className="flex-row gap-3">
+    <DecisionBar affectedUserIds={[submission.caregiverId]}>
       <Button
         variant="dangerOutline"
         label={text.reject}
         onPress={() => setIsRejecting(true)}
-        className="flex-1"
+        className="grow"
       />
       <Button
         label={text.approve}
         isLoading={approval.isPending}
-        onPress={() => approval.mutate(submission)}
-        className="flex-1"
+        onPress={approveSubmission}
+        className="grow"
       />
       {isRejecting && (
         <ReasonSheet
@@ -55,6 +58,6 @@ export function DecisionButtons(submission: ActionInput<'admin.approveVerificati
           onClose={() => setIsRejecting(false)}
         />
       )}
-    </View>
+    </DecisionBar>
   );
 }

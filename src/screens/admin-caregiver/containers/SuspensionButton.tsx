@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { CaregiverProfile } from '../../../../domain/caregiver';
+import { DecisionBar } from '../../../components/admin/DecisionBar';
 import { ReasonSheet } from '../../../components/form/ReasonSheet';
 import { Button } from '../../../components/ui/Button';
 import { useActionMutation } from '../../../hooks/useActionMutation';
@@ -43,8 +44,9 @@ export function SuspensionButton({ profile }: { profile: CaregiverProfile }) {
   const change = profile.suspended ? 'reinstate' : 'suspend';
 
   return (
-    <>
+    <DecisionBar affectedUserIds={[profile.userId]}>
       <Button
+        className="grow"
         variant={profile.suspended ? 'primary' : 'dangerOutline'}
         label={text[change].button}
         onPress={() => setOpenChange(change)}
@@ -56,6 +58,6 @@ export function SuspensionButton({ profile }: { profile: CaregiverProfile }) {
           onClose={() => setOpenChange(null)}
         />
       )}
-    </>
+    </DecisionBar>
   );
 }

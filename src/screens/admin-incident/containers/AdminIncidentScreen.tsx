@@ -2,6 +2,8 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState } from 'react';
 
 import { buildBookingReference } from '../../../../domain/booking';
+import type { Incident } from '../../../../domain/incident';
+import { DecisionBar } from '../../../components/admin/DecisionBar';
 import { PartyContacts } from '../../../components/admin/PartyContacts';
 import { SubjectAuditLog } from '../../../components/admin/SubjectAuditLog';
 import { TwoColumns } from '../../../components/admin/TwoColumns';
@@ -14,6 +16,11 @@ import { useOperatorDocument } from '../../../hooks/admin/useOperatorDocument';
 import { incidentText as text } from '../../../i18n/admin';
 import { IncidentCard } from '../components/IncidentCard';
 import { CloseIncidentSheet } from './CloseIncidentSheet';
+
+/** An owed refund closes only when the gateway confirms it. */
+function canCloseIncident({ status, kind }: Incident): boolean {
+  return status === 'open' && kind !== 'refundOwed';
+}
 
 function BookingLink({ bookingId }: { bookingId: string }) {
   const navigation = useNavigation();
@@ -31,19 +38,17 @@ export function AdminIncidentScreen({ route }: StaticScreenProps<{ incidentId: s
   const { incidentId } = route.params;
   const resource = useOperatorDocument('incidents', incidentId);
   const [isClosing, setIsClosing] = useState(false);
-  const canClose = resource.data?.status === 'open' && resource.data.kind !== 'refundOwed';
 
   return (
     <Page
       wide
       title={text.title}
       footer={
-        canClose && (
-          <Button
-            className="w-full max-w-column self-center"
-            label={text.close}
-            onPress={() => setIsClosing(true)}
-          />
+        resource.data &&
+        canCloseIncident(resource.data) && (
+          <DecisionBar affectedUserIds={[resource.data.ownerId, resource.data.caregiverId]}>
+            <Button className="grow" label={text.close} onPress={() => setIsClosing(true)} />
+          </DecisionBar>
         )
       }
     >

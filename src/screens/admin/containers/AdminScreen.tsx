@@ -2,22 +2,24 @@ import { CommonActions, useNavigation, type StaticScreenProps } from '@react-nav
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 
-import { CaregiverDirectory } from '../../../components/caregiver-admin/CaregiverDirectory';
-import { VerificationQueue } from '../../../components/caregiver-admin/VerificationQueue';
 import type { IconName } from '../../../components/ui/Icon';
 import { Page } from '../../../components/ui/Page';
 import { Pill } from '../../../components/ui/Pill';
-import { usePendingVerifications } from '../../../hooks/caregiver/usePendingVerifications';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useListener } from '../../../hooks/useListener';
 import { adminText, formatLabelWithCount } from '../../../i18n/admin';
 import { commonText } from '../../../i18n/common';
-import { ADMIN_PAGE_SIZE, createIncidentPageSource } from '../../../services/admin';
-import { OPERATOR_LIST_LIMIT } from '../../../services/operatorSources';
+import {
+  ADMIN_PAGE_SIZE,
+  createIncidentsQuery,
+  createPendingVerificationsQuery,
+} from '../../../services/admin';
 import { PillScroller } from '../components/PillScroller';
 import { AuditLog } from './AuditLog';
 import { BookingDirectory } from './BookingDirectory';
+import { CaregiverDirectory } from './CaregiverDirectory';
 import { IncidentQueue } from './IncidentQueue';
+import { VerificationQueue } from './VerificationQueue';
 
 const SECTIONS = ['incidents', 'verifications', 'bookings', 'caregivers', 'audit'] as const;
 type AdminSection = (typeof SECTIONS)[number];
@@ -33,12 +35,13 @@ const SECTION_DETAILS: Record<AdminSection, { icon: IconName; Content: Component
 /** The two queues show how many items wait in them. */
 function useSectionLabels(): Record<AdminSection, string> {
   const { incidents, verifications } = adminText.sections;
-  const openCount = useListener(createIncidentPageSource('open', null)).data?.length;
-  const pendingCount = usePendingVerifications().data?.length;
+  const openCount = useListener(createIncidentsQuery('open').createPageSource()).data?.length;
+  const pendingCount = useListener(createPendingVerificationsQuery().createPageSource()).data
+    ?.length;
   return {
     ...adminText.sections,
     incidents: formatLabelWithCount(incidents, openCount, ADMIN_PAGE_SIZE),
-    verifications: formatLabelWithCount(verifications, pendingCount, OPERATOR_LIST_LIMIT - 1),
+    verifications: formatLabelWithCount(verifications, pendingCount, ADMIN_PAGE_SIZE),
   };
 }
 

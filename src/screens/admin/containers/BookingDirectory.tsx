@@ -9,12 +9,13 @@ import { Notice } from '../../../components/ui/Notice';
 import { ResourceView } from '../../../components/ui/ResourceView';
 import { useListener } from '../../../hooks/useListener';
 import { bookingDirectoryText as text } from '../../../i18n/admin';
-import { createMatchSource } from '../../../services/admin';
+import { createMatchQuery } from '../../../services/admin';
 import { CardGrid } from '../components/CardGrid';
 import { BookingsByStatus } from './BookingsByStatus';
 
 function LookupResults({ reference, bookingId }: BookingLookup) {
-  const resource = useListener(createMatchSource('bookings', 'reference', reference));
+  const query = createMatchQuery('bookings', 'reference', reference);
+  const resource = useListener(query.createPageSource());
   const matches = resource.data?.filter(({ id }) => !bookingId || id === bookingId) ?? [];
   return (
     <ResourceView resource={resource}>

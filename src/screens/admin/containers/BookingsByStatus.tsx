@@ -4,13 +4,14 @@ import { useState } from 'react';
 import { BOOKING_STATUSES, type BookingStatus } from '../../../../domain/booking';
 import { BOOKING_COUNT_LIMIT } from '../../../../domain/contract/adminBookings';
 import { OperatorBookingRow } from '../../../components/admin/OperatorBookingRow';
+import { PagedList } from '../../../components/admin/PagedList';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { PillGroup } from '../../../components/ui/Pill';
 import { useActionQuery } from '../../../hooks/useActionQuery';
 import { formatLabelWithCount, bookingDirectoryText as text } from '../../../i18n/admin';
-import { createBookingPageSource } from '../../../services/admin';
+import { createMatchQuery } from '../../../services/admin';
+import { CardGrid } from '../components/CardGrid';
 import { PillScroller } from '../components/PillScroller';
-import { PagedList } from './PagedList';
 
 export function BookingsByStatus() {
   const [status, setStatus] = useState<BookingStatus>('requested');
@@ -27,11 +28,16 @@ export function BookingsByStatus() {
         <PillGroup label={text.filterLabel} options={options} value={status} onChange={setStatus} />
       </PillScroller>
       <PagedList
-        key={status}
-        createSource={(cursor) => createBookingPageSource(status, cursor)}
-        renderItem={(booking) => <OperatorBookingRow booking={booking} />}
+        query={createMatchQuery('bookings', 'status', status)}
         emptyState={<EmptyState icon="calendar" title={text.emptyTitle} text={text.emptyText} />}
-      />
+      >
+        {(bookings) => (
+          <CardGrid
+            items={bookings}
+            renderItem={(booking) => <OperatorBookingRow booking={booking} />}
+          />
+        )}
+      </PagedList>
     </>
   );
 }

@@ -2,11 +2,12 @@ import { useState } from 'react';
 
 import type { Incident } from '../../../../domain/incident';
 import { IncidentRow } from '../../../components/admin/IncidentRow';
+import { PagedList } from '../../../components/admin/PagedList';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { UnderlinedTabs } from '../../../components/ui/UnderlinedTabs';
 import { incidentText } from '../../../i18n/admin';
-import { createIncidentPageSource } from '../../../services/admin';
-import { PagedList } from './PagedList';
+import { createIncidentsQuery } from '../../../services/admin';
+import { CardGrid } from '../components/CardGrid';
 
 const STATUS_OPTIONS = [
   { value: 'open', label: incidentText.filters.open },
@@ -24,11 +25,16 @@ export function IncidentQueue() {
         onChange={setStatus}
       />
       <PagedList
-        key={status}
-        createSource={(cursor) => createIncidentPageSource(status, cursor)}
-        renderItem={(incident) => <IncidentRow incident={incident} />}
+        query={createIncidentsQuery(status)}
         emptyState={<EmptyState icon="checkmark-done" {...incidentText.empty[status]} />}
-      />
+      >
+        {(incidents) => (
+          <CardGrid
+            items={incidents}
+            renderItem={(incident) => <IncidentRow incident={incident} />}
+          />
+        )}
+      </PagedList>
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/ui/AppText';
-import { IconButton } from '../../../components/ui/IconButton';
-import { adminText } from '../../../i18n/admin';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { adminText } from '../../i18n/admin';
 
 interface PageControlsProps {
   pageIndex: number;

@@ -37,7 +37,7 @@ export function CaregiverRow({ name, detail, photoUrl, chip, onPress }: Caregive
     <PressableCard
       label={`${name}, ${chip.label}, ${detail}`}
       onPress={() => onPress()}
-      className="flex-row items-center gap-3"
+      className="grow flex-row items-center gap-3"
     >
       <UserThumbnail url={photoUrl} size={56} />
       <View className="flex-1 gap-1">
