@@ -12,7 +12,6 @@ import type { User } from '../../../domain/user';
 import { applyTransition } from '../bookings/applyTransition';
 import { runBookingCommand } from '../bookings/commands';
 import { closeIncident } from '../bookings/incidents';
-import { readBooking } from '../bookings/store';
 import { loadDocument, runUnitOfWork, type UnitOfWork } from '../bookings/unitOfWork';
 import { getCollection, readQuery } from '../core/firestore';
 import type { Handler, Handlers } from '../core/handlers';
@@ -57,7 +56,7 @@ async function isRepeatedCancellation(
 }
 
 const cancelAsOperator: Handler<'admin.cancelBooking'> = async (context, input, operator) =>
-  runBookingCommand(context, await readBooking(context, input.bookingId), async (unit, booking) => {
+  runBookingCommand(context, { id: input.bookingId }, async (unit, booking) => {
     assertNotParty(operator, booking);
     if (await isRepeatedCancellation(unit, booking, input)) return;
 
@@ -70,7 +69,7 @@ const cancelAsOperator: Handler<'admin.cancelBooking'> = async (context, input, 
   });
 
 const refundAsOperator: Handler<'admin.refundBooking'> = async (context, input, operator) =>
-  runBookingCommand(context, await readBooking(context, input.bookingId), async (unit, booking) => {
+  runBookingCommand(context, { id: input.bookingId }, async (unit, booking) => {
     assertNotParty(operator, booking);
     const { refundId, amountCents, reason } = input;
     const payment = await loadCapturedPayment(unit, booking);

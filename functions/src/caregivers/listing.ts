@@ -1,4 +1,4 @@
-import { markDays } from '../../../domain/availability';
+import { dropExpiredHolds, markDays } from '../../../domain/availability';
 import { toDay } from '../../../domain/time';
 import type { Handler } from '../core/handlers';
 import { updateCaregiver } from './store';
@@ -26,6 +26,8 @@ export const saveServices: Handler<'caregivers.saveServices'> = (context, input,
 };
 
 export const saveDayMarks: Handler<'caregivers.markDays'> = (context, input, caller) =>
-  updateCaregiver(context, caller.id, ({ availability }) => ({
-    availability: markDays(availability, input.days, input.available, toDay(context.clock.now())),
-  }));
+  updateCaregiver(context, caller.id, (stored) => {
+    const now = context.clock.now();
+    const { availability } = dropExpiredHolds(stored, now);
+    return { availability: markDays(availability, input.days, input.available, toDay(now)) };
+  });

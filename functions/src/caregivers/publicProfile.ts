@@ -1,4 +1,4 @@
-import { toPublicCaregiver } from '../../../domain/availability';
+import { dropExpiredHolds, toPublicCaregiver } from '../../../domain/availability';
 import { isActiveCaregiver } from '../../../domain/caregiver';
 import { AppError } from '../../../domain/errors';
 import { toDay } from '../../../domain/time';
@@ -18,7 +18,8 @@ export const getPublicProfile: Handler<'caregivers.getPublicProfile'> = async (
   if (!caregiver || !isActiveCaregiver(caregiver.profile)) {
     throw new AppError('caregiverUnavailable');
   }
-  return toPublicCaregiver(caregiver, toDay(clock.now()));
+  const now = clock.now();
+  return toPublicCaregiver(dropExpiredHolds(caregiver, now), toDay(now));
 };
 
 export const listReviews: Handler<'caregivers.listReviews'> = async (

@@ -1,7 +1,9 @@
+import { dropExpiredHolds } from '../../../domain/availability';
 import type { CaregiverDocuments } from '../../../domain/verification';
 import { createDocumentSource } from '../../services/listeners';
 import { useCurrentUser } from '../useCurrentUser';
 import { useListener } from '../useListener';
+import { useServerTime } from '../useServerTime';
 import { combineDocuments } from './combineDocuments';
 
 type CaregiverCollection = 'caregiverProfiles' | 'rates' | 'availability' | 'verifications';
@@ -20,10 +22,12 @@ export function useOwnCaregiverProfile() {
 
 /** All of the signed-in caregiver's documents. */
 export function useOwnCaregiver() {
-  return combineDocuments<CaregiverDocuments>({
+  const now = useServerTime();
+  const { data, ...resource } = combineDocuments<CaregiverDocuments>({
     profile: useOwnCaregiverProfile(),
     rates: useOwnDocument('rates'),
     availability: useOwnDocument('availability'),
     verification: useOwnDocument('verifications'),
   });
+  return { ...resource, data: data && dropExpiredHolds(data, now) };
 }
