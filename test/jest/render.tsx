@@ -1,8 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient } from '@tanstack/react-query';
-import { render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { act, render } from '@testing-library/react-native';
 
 import { EMPTY_RATING } from '../../domain/review';
 import { AppProviders } from '../../src/components/app/AppProviders';
@@ -44,15 +43,14 @@ export async function renderInApp(element, { user = TEST_USER } = {}) {
         <CurrentUserContext value={user}>
           <NavigationContainer>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Test">
-                {() => <View testID="test-screen">{element}</View>}
-              </Stack.Screen>
+              <Stack.Screen name="Test">{() => element}</Stack.Screen>
             </Stack.Navigator>
           </NavigationContainer>
         </CurrentUserContext>
       </UserIdContext>
     </AppProviders>,
   );
-  await screen.findByTestId('test-screen');
+  // Flushes the store's rehydration, and then the promises that the screen starts as it mounts.
+  await act(async () => {});
   return { store };
 }

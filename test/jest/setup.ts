@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { beforeEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -31,6 +32,8 @@ jest.mock('../../src/services/actions', () => jest.requireActual('./backend').ac
 jest.mock('../../src/services/listeners', () => jest.requireActual('./backend').listenersMock);
 
 configure({ asyncUtilTimeout: 10_000 });
+// The default, `setTimeout`, would render a query's result after the enclosing `act` has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(async () => {
   AppState.currentState = 'active';
