@@ -198,17 +198,19 @@ service cloud.firestore {
       allow delete: if isUser(favoriteId.split('_')[0]);
     }
 
-    match /blocks/{blockId} {
-      function isValidBlock(block) {
-        return hasExactFields(block, ['blockerId', 'blockedId', 'userIds'])
-          && block.blockerId == request.auth.uid
-          && isUuid(block.blockedId) && block.blockedId != block.blockerId
-          && block.userIds == [block.blockerId, block.blockedId]
-          && blockId == block.blockerId + '_' + block.blockedId;
+    match /blocks/{userId} {
+      // Rules have no loops, so a write adds one id at most, and that id is checked.
+      function isValidBlockList(blockList) {
+        let previousIds = resource == null ? [] : resource.data.blockedIds;
+        let addedIds = blockList.blockedIds.removeAll(previousIds);
+        return hasExactFields(blockList, ['blockedIds'])
+          && blockList.blockedIds.size() == blockList.blockedIds.toSet().size()
+          && (addedIds.size() == 0
+            || (addedIds.size() == 1 && isUuid(addedIds[0]) && addedIds[0] != userId));
       }
 
-      allow get, delete: if isUser(blockId.split('_')[0]);
-      allow create, update: if hasAccount() && isValidBlock(request.resource.data);
+      allow get: if isUser(userId);
+      allow create, update: if isUser(userId) && isValidBlockList(request.resource.data);
     }
 
     // Chat. The server writes threads, and a sender creates messages.
@@ -269,9 +271,8 @@ service cloud.firestore {
         return profile.verification == 'approved' && !profile.suspended;
       }
 
-      function isBlocked(thread) {
-        return hasDocument('blocks', thread.ownerId + '_' + thread.caregiverId)
-          || hasDocument('blocks', thread.caregiverId + '_' + thread.ownerId);
+      function hasBlocked(blockerId, blockedId) {
+        return hasDocument('blocks', blockerId) && blockedId in getData('blocks', blockerId).blockedIds;
       }
 
       function isAwaitingReply(thread) {
@@ -287,7 +288,8 @@ service cloud.firestore {
         return request.auth.uid in thread.participantIds
           && (isDogInCare(thread) || (
             !isAwaitingReply(thread)
-              && !isBlocked(thread)
+              && !hasBlocked(thread.ownerId, thread.caregiverId)
+              && !hasBlocked(thread.caregiverId, thread.ownerId)
               && isActiveCaregiver(getData('caregiverProfiles', thread.caregiverId))
           ));
       }

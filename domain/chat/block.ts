@@ -1,15 +1,13 @@
-/** Written by the blocker, under `firestore.rules`. */
-export interface Block {
-  blockerId: string;
-  blockedId: string;
-  /** Both ids, so that one query finds a user's blocks in either direction. */
-  userIds: string[];
+/** The users whom one user has blocked. That user writes it, under `firestore.rules`. */
+export interface BlockList {
+  blockedIds: string[];
 }
 
-export function buildBlockId(blockerId: string, blockedId: string): string {
-  return `${blockerId}_${blockedId}`;
+/** The users who have blocked one user. A trigger derives it, and only the server reads it. */
+export interface IncomingBlocks {
+  blockerIds: string[];
 }
 
-export function buildBlock(blockerId: string, blockedId: string): Block {
-  return { blockerId, blockedId, userIds: [blockerId, blockedId] };
+export function hasBlocked(blockList: BlockList | null | undefined, userId: string): boolean {
+  return blockList?.blockedIds.includes(userId) ?? false;
 }

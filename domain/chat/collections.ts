@@ -1,4 +1,4 @@
-import type { Block } from './block';
+import type { BlockList, IncomingBlocks } from './block';
 import type { MessageDocument } from './message';
 import type { ChatExcerpt } from './report';
 import type { Thread } from './thread';
@@ -6,6 +6,7 @@ import type { Thread } from './thread';
 export interface ChatCollections {
   threads: Thread;
   messages: MessageDocument;
-  blocks: Block;
+  blocks: BlockList;
+  incomingBlocks: IncomingBlocks;
   chatExcerpts: ChatExcerpt;
 }

@@ -4,8 +4,8 @@ import { readFileSync } from 'node:fs';
 import { serverTimestamp } from 'firebase/firestore';
 import { afterAll, expect, test } from 'vitest';
 
-import { buildBlock, buildBlockId } from '../../domain/chat/block';
 import { buildFavoriteId } from '../../domain/search/favorite';
+import { blockUser } from '../support/chat';
 import { populateMarketplace } from '../support/marketplace';
 import { openRulesEnvironment } from '../support/rules';
 
@@ -20,9 +20,7 @@ await server.db.doc(`openBookingIndexes/${owner.id}`).set({ entries: [] });
 await server.db.collection('pendingDeletions').add({ userId: randomUUID() });
 const favorite = { ownerId: owner.id, caregiverId: caregiver.id };
 await server.db.doc(`favorites/${buildFavoriteId(favorite)}`).set(favorite);
-await server.db
-  .doc(`blocks/${buildBlockId(owner.id, stranger.id)}`)
-  .set(buildBlock(owner.id, stranger.id));
+await blockUser(server, owner.id, stranger.id);
 
 const CLIENTS = {
   signedOut: connectClient(null),
@@ -52,13 +50,8 @@ const ACCESS_TABLE = {
   users: { filters: [['id', '==', owner.id]], get: OWNER_AND_OPERATOR },
   dogs: { filters: BY_OWNER, get: OWNER, list: OWNER, create: OWNER, update: OWNER },
   favorites: { filters: BY_OWNER, list: OWNER, create: OWNER, update: OWNER, delete: OWNER },
-  blocks: {
-    filters: [['blockerId', '==', owner.id]],
-    get: OWNER,
-    create: OWNER,
-    update: OWNER,
-    delete: OWNER,
-  },
+  blocks: { filters: [], get: OWNER, create: OWNER, update: OWNER },
+  incomingBlocks: { filters: [] },
   caregiverProfiles: {
     filters: [['userId', '==', caregiver.id]],
     get: CAREGIVER_AND_OPERATOR,

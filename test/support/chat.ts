@@ -7,10 +7,10 @@ import { createCaregiver } from '../../dev/factories/caregivers';
 import { getPairThreadId, sendMessage, type ChatPair } from '../../dev/factories/messages';
 import { createOwner } from '../../dev/factories/users';
 import type { LocalServer } from '../../dev/server/localServer';
-import { buildBlock, buildBlockId } from '../../domain/chat/block';
 import { toMessage, type Message } from '../../domain/chat/message';
 import { buildMediaPath } from '../../domain/media';
 import { SECOND_MS } from '../../domain/time';
+import { syncIncomingBlocks } from '../../functions/src/chat/blocks';
 import { getCollection, getDocumentRef, readQuery } from '../../functions/src/core/firestore';
 import { deliverMessage, type MessageClient } from '../../src/services/chat/messageDelivery';
 import type { OutboxTransport } from '../../src/store/outbox/types';
@@ -61,10 +61,15 @@ export async function insertMessages(server: LocalServer, pair: ChatPair, messag
   await batch.commit();
 }
 
-export async function blockUser(server: LocalServer, blockerId: string, blockedId: string) {
-  const ref = getDocumentRef(server.context.db, 'blocks', buildBlockId(blockerId, blockedId));
-  await ref.set(buildBlock(blockerId, blockedId));
-  return { unblockUser: () => ref.delete() };
+/** Writes the blocker's list as the app does, and runs the trigger's handler. */
+export async function blockUser({ context }: LocalServer, blockerId: string, blockedId: string) {
+  async function replaceBlockedIds(previousIds: string[], nextIds: string[]) {
+    await getDocumentRef(context.db, 'blocks', blockerId).set({ blockedIds: nextIds });
+    await syncIncomingBlocks(context.db, blockerId, { previousIds, nextIds });
+  }
+
+  await replaceBlockedIds([], [blockedId]);
+  return { unblockUser: () => replaceBlockedIds([blockedId], []) };
 }
 
 export function buildPhotoUrl(userId: string, fileId: string = randomUUID()): string {

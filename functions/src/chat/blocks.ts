@@ -1,28 +1,63 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
-import { buildBlockId } from '../../../domain/chat/block';
+import { hasBlocked } from '../../../domain/chat/block';
 import type { PartyIds } from '../../../domain/party';
-import { getCollection, readDocument, readQuery } from '../core/firestore';
-
-const MAX_BLOCK_COUNT = 500;
+import { getDocumentRef, readDocument, runTransaction } from '../core/firestore';
 
 /** Returns the users whom `userId` has blocked or who have blocked `userId`. */
 export async function readBlockedUserIds(db: Firestore, userId: string): Promise<Set<string>> {
-  const blocks = await readQuery(
-    getCollection(db, 'blocks').where('userIds', 'array-contains', userId).limit(MAX_BLOCK_COUNT),
-  );
-  return new Set(blocks.flatMap((block) => block.userIds).filter((id) => id !== userId));
+  const [blockList, incomingBlocks] = await Promise.all([
+    readDocument(db, 'blocks', userId),
+    readDocument(db, 'incomingBlocks', userId),
+  ]);
+  return new Set([...(blockList?.blockedIds ?? []), ...(incomingBlocks?.blockerIds ?? [])]);
 }
 
-/** Returns true if either party has blocked the other. */
+/** Returns true if either party has blocked the other. It does not depend on the trigger. */
 export async function isPairBlocked(
   db: Firestore,
   { ownerId, caregiverId }: PartyIds,
   transaction?: Transaction,
 ): Promise<boolean> {
-  const blockIds = [buildBlockId(ownerId, caregiverId), buildBlockId(caregiverId, ownerId)];
-  const blocks = await Promise.all(
-    blockIds.map((id) => readDocument(db, 'blocks', id, transaction)),
-  );
-  return blocks.some((block) => block !== null);
+  const [ownerBlocks, caregiverBlocks] = await Promise.all([
+    readDocument(db, 'blocks', ownerId, transaction),
+    readDocument(db, 'blocks', caregiverId, transaction),
+  ]);
+  return hasBlocked(ownerBlocks, caregiverId) || hasBlocked(caregiverBlocks, ownerId);
+}
+
+function syncIncomingBlock(db: Firestore, blockerId: string, blockedId: string): Promise<void> {
+  return runTransaction(db, async (transaction) => {
+    const [blockList, blockedUser] = await Promise.all([
+      readDocument(db, 'blocks', blockerId, transaction),
+      readDocument(db, 'users', blockedId, transaction),
+    ]);
+    if (!blockedUser) return;
+
+    const blockerIds = hasBlocked(blockList, blockedId)
+      ? FieldValue.arrayUnion(blockerId)
+      : FieldValue.arrayRemove(blockerId);
+    const ref = getDocumentRef(db, 'incomingBlocks', blockedId);
+    transaction.set(ref, { blockerIds }, { merge: true });
+  });
+}
+
+/** Copies the stored list and not the event's, so that events may repeat or arrive out of order. */
+export async function syncIncomingBlocks(
+  db: Firestore,
+  blockerId: string,
+  { previousIds, nextIds }: { previousIds: string[]; nextIds: string[] },
+): Promise<void> {
+  const changedIds = [
+    ...previousIds.filter((id) => !nextIds.includes(id)),
+    ...nextIds.filter((id) => !previousIds.includes(id)),
+  ];
+  await Promise.all(changedIds.map((blockedId) => syncIncomingBlock(db, blockerId, blockedId)));
+}
+
+export async function eraseBlocks(db: Firestore, userId: string): Promise<void> {
+  await Promise.all([
+    getDocumentRef(db, 'blocks', userId).delete(),
+    getDocumentRef(db, 'incomingBlocks', userId).delete(),
+  ]);
 }

@@ -5,6 +5,7 @@ import { findParty } from '../../../domain/party';
 import { toPublicIdentity, type User } from '../../../domain/user';
 import type { ServerContext } from '../core/context';
 import { deleteQueryResults, getCollection, readPages } from '../core/firestore';
+import { eraseBlocks } from './blocks';
 
 function queryThreads(db: Firestore, userId: string): Query<Thread> {
   return getCollection(db, 'threads').where('participantIds', 'array-contains', userId);
@@ -34,7 +35,7 @@ export async function eraseChatData({ db }: ServerContext, userId: string): Prom
       await deleteQueryResults(messages);
     }
   }
-  await deleteQueryResults(getCollection(db, 'blocks').where('userIds', 'array-contains', userId));
+  await eraseBlocks(db, userId);
   await deleteQueryResults(
     getCollection(db, 'chatExcerpts').where('participantIds', 'array-contains', userId),
   );

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { createBlockSource, saveBlock } from '../../services/chat/blocks';
+import { hasBlocked } from '../../../domain/chat/block';
+import { saveBlock } from '../../services/chat/blocks';
+import { createDocumentSource } from '../../services/listeners';
 import { useUserId } from '../useCurrentUser';
 import { useListener } from '../useListener';
 import { useToast } from '../useToast';
@@ -9,11 +11,11 @@ import { useToast } from '../useToast';
 export function useBlock(blockedId: string) {
   const userId = useUserId();
   const { showError } = useToast();
-  const { data: block } = useListener(createBlockSource(userId, blockedId));
+  const { data: blockList } = useListener(createDocumentSource('blocks', userId));
   const { mutate } = useMutation({
     mutationFn: (isBlocked: boolean) => saveBlock(userId, blockedId, isBlocked),
     onError: showError,
   });
 
-  return { isBlocked: Boolean(block), setIsBlocked: mutate };
+  return { isBlocked: hasBlocked(blockList, blockedId), setIsBlocked: mutate };
 }

@@ -1,16 +1,10 @@
-import { deleteDoc, setDoc } from 'firebase/firestore';
+import { arrayRemove, arrayUnion, setDoc } from 'firebase/firestore';
 
-import { buildBlock, buildBlockId } from '../../../domain/chat/block';
 import { getDocumentRef, runFirestoreRequest } from '../firestore';
-import { createDocumentSource } from '../listeners';
-
-export function createBlockSource(blockerId: string, blockedId: string) {
-  return createDocumentSource('blocks', buildBlockId(blockerId, blockedId));
-}
 
 export function saveBlock(blockerId: string, blockedId: string, isBlocked: boolean): Promise<void> {
-  const ref = getDocumentRef('blocks', buildBlockId(blockerId, blockedId));
+  const blockedIds = isBlocked ? arrayUnion(blockedId) : arrayRemove(blockedId);
   return runFirestoreRequest(() =>
-    isBlocked ? setDoc(ref, buildBlock(blockerId, blockedId)) : deleteDoc(ref),
+    setDoc(getDocumentRef('blocks', blockerId), { blockedIds }, { merge: true }),
   );
 }

@@ -76,11 +76,7 @@ describe('quote', () => {
 describe('request', () => {
   test('is refused for a caregiver who has blocked the owner', async () => {
     const { db, owner, caregiver, buildRequest } = await createScenario();
-    await db.doc(`blocks/${caregiver.id}_${owner.id}`).set({
-      blockerId: caregiver.id,
-      blockedId: owner.id,
-      userIds: [caregiver.id, owner.id],
-    });
+    await db.doc(`blocks/${caregiver.id}`).set({ blockedIds: [owner.id] });
 
     await expect(owner.call('bookings.request', buildRequest())).rejects.toMatchObject({
       code: 'caregiverUnavailable',

@@ -227,7 +227,7 @@ describe('a change to an account', () => {
     const { server, owner, caregiver, sendAs, readCollection } = await setUpPair();
     await sendAs('owner');
     await sendAs('caregiver');
-    await blockUser(server, caregiver.id, owner.id);
+    await blockUser(server, owner.id, caregiver.id);
     const kept = await sendMessage(server, {
       owner: await createOwner(server),
       caregiver,

@@ -7,6 +7,7 @@ import { buildSchedule, createBooking } from '../../../dev/factories/bookings';
 import { createCaregiver } from '../../../dev/factories/caregivers';
 import { createOwner } from '../../../dev/factories/users';
 import { toPublicPin } from '../../../domain/geo';
+import { blockUser } from '../../support/chat';
 import { createTestServer, TEST_START_TIME } from '../../support/server';
 import { CARE_QUERY, createWarmSearch, findCaregiverIds, searchCaregivers, STAY } from './support';
 
@@ -35,13 +36,16 @@ describe('visibility', () => {
 
   test('a caregiver who has blocked the owner is hidden', async () => {
     const { server, owner, caregiver } = await createWarmSearch();
-    const block = {
-      blockerId: caregiver.id,
-      blockedId: owner.id,
-      userIds: [caregiver.id, owner.id],
-    };
 
-    await server.db.doc(`blocks/${caregiver.id}_${owner.id}`).set(block);
+    await blockUser(server, caregiver.id, owner.id);
+
+    expect(await countShownCaregivers(owner, caregiver.id)).toEqual([0, 0, 0, 0]);
+  });
+
+  test("the owner's own block applies before the trigger runs", async () => {
+    const { server, owner, caregiver } = await createWarmSearch();
+
+    await server.db.doc(`blocks/${owner.id}`).set({ blockedIds: [caregiver.id] });
 
     expect(await countShownCaregivers(owner, caregiver.id)).toEqual([0, 0, 0, 0]);
   });

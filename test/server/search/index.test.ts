@@ -26,10 +26,10 @@ describe('reads', () => {
     return { owner, caregiver };
   }
 
-  test('a warm search reads the caller, their blocks and the list of 16 shards', async () => {
+  test('a warm search reads the caller, their two block lists and the list of 16 shards', async () => {
     const { owner } = await createWarmCity();
 
-    expect(await countReads(() => searchCaregivers(owner))).toBe(18);
+    expect(await countReads(() => searchCaregivers(owner))).toBe(19);
   });
 
   test('after a change, only the changed shard is read again', async () => {
@@ -37,7 +37,7 @@ describe('reads', () => {
 
     await caregiver.call('caregivers.markDays', { days: ['2030-03-20'], available: false });
 
-    expect(await countReads(() => searchCaregivers(owner))).toBe(19);
+    expect(await countReads(() => searchCaregivers(owner))).toBe(20);
   });
 
   test('a failed read of a shard is not cached', async () => {

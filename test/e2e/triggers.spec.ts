@@ -15,3 +15,16 @@ test("the dog trigger copies an edit to the booking's care card", async ({ serve
     .poll(() => readDocument(db, 'careCards', booking.id))
     .toMatchObject({ dogs: [{ medication: 'Media tableta' }] });
 });
+
+test("the block trigger adds the blocker to the blocked user's incoming blocks", async ({
+  server,
+}) => {
+  const [blocker, blocked] = await Promise.all([createOwner(server), createOwner(server)]);
+  const { db } = server.context;
+
+  await db.doc(`blocks/${blocker.id}`).set({ blockedIds: [blocked.id] });
+
+  await expect
+    .poll(() => readDocument(db, 'incomingBlocks', blocked.id))
+    .toEqual({ blockerIds: [blocker.id] });
+});
