@@ -1,7 +1,8 @@
 import { calculateDistanceM, type Coordinates } from '../geo';
 import type { Cents } from '../money';
 import { matchOffer, type CareRequest } from '../offer';
-import type { CaregiverSummary, SearchCard } from './card';
+import type { Instant } from '../time';
+import { dropExpiredCardHolds, type CaregiverSummary, type SearchCard } from './card';
 
 const DISTANCE_STEP_M = 100;
 
@@ -25,16 +26,17 @@ export function matchCards(
   request: CareRequest,
   origin: Coordinates,
   radiusKm: number,
+  now: Instant,
 ): SearchResult[] {
   const results: SearchResult[] = [];
-  for (const { summary, offer } of cards) {
-    const distanceM = calculateDistanceM(origin, summary.pin);
+  for (const card of cards) {
+    const distanceM = calculateDistanceM(origin, card.summary.pin);
     if (distanceM > radiusKm * 1000) continue;
 
-    const { price } = matchOffer(offer, request);
+    const { price } = matchOffer(dropExpiredCardHolds(card, now).offer, request);
     if (!price) continue;
     results.push({
-      caregiver: summary,
+      caregiver: card.summary,
       distanceM: roundDistanceM(distanceM),
       totalCents: price.totalCents,
     });

@@ -16,7 +16,7 @@ function buildCards(city) {
 }
 
 function searchCity(city, search, cursor = null) {
-  return searchCards(buildCards(city), { ...search, cursor });
+  return searchCards(buildCards(city), { ...search, cursor }, NOW);
 }
 
 describe('results', () => {

@@ -3,6 +3,7 @@ import type { DogSize } from '../dog';
 import type { Coordinates } from '../geo';
 import { buildCareRequest } from '../offer';
 import type { Schedule } from '../schedule';
+import type { Instant } from '../time';
 import type { SearchCard } from './card';
 import {
   clearFilters,
@@ -55,12 +56,12 @@ export interface SearchPage {
 type Matcher = (radiusKm: number) => SearchResult[];
 
 /** Matches each radius only once, because the suggestions try many filters on the same matches. */
-function createMatcher(cards: readonly SearchCard[], query: CareQuery): Matcher {
+function createMatcher(cards: readonly SearchCard[], query: CareQuery, now: Instant): Matcher {
   const { schedule, dogSizes, location } = query;
   const request = buildCareRequest(schedule, dogSizes, location.borough);
   const matchesByRadius: Record<number, SearchResult[]> = {};
   return (radiusKm) =>
-    (matchesByRadius[radiusKm] ??= matchCards(cards, request, location, radiusKm));
+    (matchesByRadius[radiusKm] ??= matchCards(cards, request, location, radiusKm, now));
 }
 
 /** Suggests each single change that finds someone, or else the nearest search with no filters. */
@@ -96,9 +97,10 @@ function listSuggestions(
 export function searchCards(
   cards: readonly SearchCard[],
   query: SearchQuery & PageRequest,
+  now: Instant,
 ): SearchPage {
   const { schedule, cursor, pageSize } = query;
-  const matchWithin = createMatcher(cards, query);
+  const matchWithin = createMatcher(cards, query, now);
   const filters = getApplicableFilters(query.filters, schedule.service);
   const matches = matchWithin(query.radiusKm).filter((match) => passesFilters(match, filters));
 

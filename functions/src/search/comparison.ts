@@ -1,11 +1,13 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { dropExpiredHolds } from '../../../domain/availability';
 import { calculateDistanceM } from '../../../domain/geo';
 import { buildCareRequest, buildOffer, matchOffer } from '../../../domain/offer';
 import type { ComparedCaregiver } from '../../../domain/search/comparison';
 import { roundDistanceM } from '../../../domain/search/match';
 import type { CareQuery } from '../../../domain/search/search';
 import { readCaregiver } from '../caregivers/store';
+import type { ServerContext } from '../core/context';
 import { readPublicReviews } from '../reviews/publicReviews';
 
 const RECENT_REVIEW_COUNT = 5;
@@ -23,7 +25,7 @@ async function readRecentReview(
 
 /** Returns null if the caregiver does not exist or is not active. */
 export async function readComparedCaregiver(
-  db: Firestore,
+  { db, clock }: ServerContext,
   caregiverId: string,
   { schedule, dogSizes, location }: CareQuery,
 ): Promise<ComparedCaregiver | null> {
@@ -31,7 +33,7 @@ export async function readComparedCaregiver(
     readCaregiver(db, caregiverId),
     readRecentReview(db, caregiverId),
   ]);
-  const offer = caregiver && buildOffer(caregiver);
+  const offer = caregiver && buildOffer(dropExpiredHolds(caregiver, clock.now()));
   if (!offer) return null;
 
   return {

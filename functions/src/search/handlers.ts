@@ -38,7 +38,7 @@ async function readVisibleCards(context: ServerContext, userId: string): Promise
 export const searchHandlers: Handlers<typeof searchActions> = {
   async 'search.findCaregivers'(context, query, owner) {
     assertValidQuery(context, query);
-    return searchCards(await readVisibleCards(context, owner.id), query);
+    return searchCards(await readVisibleCards(context, owner.id), query, context.clock.now());
   },
 
   async 'search.listNearby'(context, { location }, owner) {
@@ -58,7 +58,7 @@ export const searchHandlers: Handlers<typeof searchActions> = {
     const uniqueIds = [...new Set(caregiverIds)];
     const [hiddenIds, caregivers] = await Promise.all([
       readHiddenIds(context, owner.id),
-      Promise.all(uniqueIds.map((id) => readComparedCaregiver(context.db, id, query))),
+      Promise.all(uniqueIds.map((id) => readComparedCaregiver(context, id, query))),
     ]);
     return caregivers
       .filter((caregiver) => caregiver !== null)
