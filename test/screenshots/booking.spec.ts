@@ -1,12 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
 import { ADDRESSES } from '../../dev/factories/addresses';
 import { buildSchedule, createBooking, STARTABLE_LEAD_TIME_MS } from '../../dev/factories/bookings';
 import { createCaregiver } from '../../dev/factories/caregivers';
 import { createOwner } from '../../dev/factories/users';
-import { addDays, DAY_MS, toDay } from '../../domain/time';
-import { confirmRequest, payBooking, pickDays, submitPayment } from '../e2e/support/bookingSteps';
+import { addDays, toDay, toInstant } from '../../domain/time';
+import { confirmRequest, pickDays, submitPayment } from '../e2e/support/bookingSteps';
 import { expect, test } from '../e2e/support/fixtures';
-import { goOffline } from '../e2e/support/network';
 import { captureScreen } from './capture';
+import { captureFailedState, captureOfflineState } from './faultStates';
 
 const DOGS = [
   {
@@ -22,6 +24,11 @@ function createParties(server) {
     createOwner(server, { dogs: DOGS }),
     createCaregiver(server, { name: 'Guadalupe Villaseñor', home: ADDRESSES.delValle }),
   ]);
+}
+
+function buildFutureSchedule(server, service, daysAhead, units) {
+  const startDay = addDays(toDay(server.context.clock.now()), daysAhead);
+  return buildSchedule(service, toInstant(startDay, '10:00'), units);
 }
 
 async function captureWithText(page, text, name, options = {}) {
@@ -53,6 +60,8 @@ test('profile, draft and summary', async ({ server, openApp }) => {
 
   await clickButton(page, 'Solicitar reserva');
   await captureWithText(page, 'Subtotal', 'summary', { isCore: true });
+  await captureOfflineState(page, 'summary');
+  await captureFailedState(page, 'summary');
 
   await clickButton(page, 'Cambiar servicio');
   await page.getByRole('tab', { name: 'Paseo' }).click();
@@ -62,10 +71,10 @@ test('profile, draft and summary', async ({ server, openApp }) => {
   await captureScreen(page, 'draft-walk', { isCore: true });
   await caregiver.call('caregivers.markDays', { days: [addDays(today, 7)], available: false });
   await clickButton(page, 'Aplicar cambios');
-  await captureWithText(page, 'Cambiar solicitud', 'summary-failed');
+  await captureWithText(page, 'Cambiar solicitud', 'summary-refused');
 });
 
-test('payment, booking and cancellation', async ({ server, openApp }) => {
+test('payment', async ({ server, openApp }) => {
   const [owner, caregiver] = await createParties(server);
   const today = toDay(server.context.clock.now());
   const page = await openApp(owner, `/cuidador/${caregiver.id}/reservar`);
@@ -75,15 +84,30 @@ test('payment, booking and cancellation', async ({ server, openApp }) => {
   const bookingId = await confirmRequest(page);
   await captureScreen(page, 'payment-waiting', { isCore: true });
   await caregiver.call('bookings.accept', { bookingId });
+  await captureWithText(page, 'aceptó tu solicitud', 'payment', { isCore: true });
+  await captureOfflineState(page, 'payment');
+  await captureFailedState(page, 'payment');
   await submitPayment(page, 'Simular rechazo');
-  await captureWithText(page, 'Tu pago fue rechazado', 'payment-failed');
+  await captureWithText(page, 'Tu pago fue rechazado', 'payment-declined');
+});
 
-  await payBooking(page);
-  await page.reload();
+test('a paid booking and its cancellation', async ({ server, openApp }) => {
+  const [owner, caregiver] = await createParties(server);
+  const booking = await createBooking(server, {
+    owner,
+    caregiver,
+    status: 'paid',
+    schedule: buildFutureSchedule(server, 'boarding', 7, 3),
+  });
+  const page = await openApp(owner, `/reserva/${booking.id}`);
   await captureWithText(page, 'Referencia CH-', 'booking-paid', { isCore: true });
+  await captureOfflineState(page, 'booking');
+  await captureFailedState(page, 'booking');
 
   await clickButton(page, 'Cancelar reserva');
-  await captureWithText(page, 'Te corresponde', 'cancel-booking');
+  await captureWithText(page, 'Te corresponde', 'cancel-booking', { isCore: true });
+  await captureOfflineState(page, 'cancel-booking');
+  await captureFailedState(page, 'cancel-booking');
   await clickButton(page, 'Confirmar cancelación');
   await captureWithText(page, 'Referencia RE-', 'booking-cancelled');
 });
@@ -96,14 +120,16 @@ test('lists, review and problem report', async ({ server, openApp }) => {
   const now = server.context.clock.now();
   const schedules = {
     completed: buildSchedule('walk', now + STARTABLE_LEAD_TIME_MS, 2),
-    requested: buildSchedule('walk', now + 2 * DAY_MS, 2),
-    accepted: buildSchedule('daycare', now + 4 * DAY_MS, 6),
-    paid: buildSchedule('boarding', now + 9 * DAY_MS, 3),
+    requested: buildFutureSchedule(server, 'walk', 2, 2),
+    accepted: buildFutureSchedule(server, 'daycare', 4, 6),
+    paid: buildFutureSchedule(server, 'boarding', 9, 3),
   };
   for (const [status, schedule] of Object.entries(schedules)) {
     await createBooking(server, { owner, caregiver, status, schedule });
   }
   await captureWithText(page, 'Confirmada', 'bookings', { isCore: true });
+  await captureOfflineState(page, 'bookings');
+  await captureFailedState(page, 'bookings');
 
   await page.getByRole('tab', { name: 'Pasadas' }).click();
   await clickButton(page, 'Completada');
@@ -116,10 +142,13 @@ test('lists, review and problem report', async ({ server, openApp }) => {
   await clickButton(page, 'Reportar un problema');
   await page.getByRole('radio', { name: 'Otro problema' }).click();
   await captureScreen(page, 'report-problem');
+  await clickButton(page, 'Enviar reporte');
+  await captureWithText(page, 'Recibimos tu reporte', 'report-problem-sent');
+});
 
-  await goOffline(page);
-  await page.goto('/reservas');
-  await captureWithText(page, 'Confirmada', 'bookings-offline');
+test('an unknown booking', async ({ server, openApp }) => {
+  const page = await openApp(await createOwner(server), `/reserva/${randomUUID()}`);
+  await captureWithText(page, 'No encontramos esta reserva', 'booking-unknown');
 });
 
 test('a request as the caregiver sees it', async ({ server, openApp }) => {
