@@ -59,6 +59,10 @@ export const placeText = {
       borough: 'Solo encontramos la alcaldía o el municipio.',
     } satisfies Record<PlacePrecision, string>,
     movePin: 'Mueve el mapa hasta dejar el pin en tu puerta.',
+    distantPin: {
+      message: 'El pin queda lejos de la dirección que escribiste.',
+      moveTo: (label: string) => `Moverlo a ${label}`,
+    },
     borough: 'Alcaldía o municipio',
     confirm: 'Confirmar dirección',
     searchAgain: 'Buscar otra dirección',

@@ -44,6 +44,22 @@ test('confirms the typed text with the pin and the chosen borough', async () => 
   ]);
 });
 
+test('a saved address that is retyped as a distant one offers to move the pin', async () => {
+  const onChange = jest.fn();
+  const savedAddress = { text: 'Londres 200', lat: 19.355, lng: -99.163, borough: '09003' };
+  await renderInApp(<AddressField label="Casa" value={savedAddress} onChange={onChange} />);
+  await pressButton(/^Casa:/);
+
+  fireEvent.changeText(screen.getByLabelText(INPUT_LABEL), TYPED_TEXT);
+  await pressButton('Moverlo a Nápoles');
+  await screen.findByRole('radio', { name: 'Benito Juárez' });
+  await pressButton('Confirmar dirección');
+
+  expect(onChange.mock.calls).toEqual([
+    [{ text: TYPED_TEXT, lat: 19.394, lng: -99.177, borough: '09014' }],
+  ]);
+});
+
 test('a pin outside the service area cannot be confirmed', async () => {
   backend.actions['places.locatePoint'] = () => null;
   await typeAddress(TYPED_TEXT);

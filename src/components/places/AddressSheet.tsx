@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Address, Place, SearchLocation } from '../../../domain/place';
@@ -9,6 +10,7 @@ import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { completeAddressText, validateAddressText } from './addressText';
 import { BoroughChoice } from './BoroughChoice';
+import { DistantPinNotice } from './DistantPinNotice';
 import { PinPicker } from './PinPicker';
 import { PlaceSearch } from './PlaceSearch';
 
@@ -34,10 +36,14 @@ export function AddressSheet({
   onClose,
 }: AddressSheetProps) {
   const { pin, setPin, location, borough } = useAddressPin(savedAddress);
+  // The text for which the pin was placed.
+  const [pinnedText, setPinnedText] = useState(text);
 
   function selectPlace(place: Place | SearchLocation) {
     Keyboard.dismiss();
-    onChangeText(completeAddressText(text, place.label));
+    const completedText = completeAddressText(text, place.label);
+    onChangeText(completedText);
+    setPinnedText(completedText);
     setPin(place);
   }
 
@@ -80,7 +86,14 @@ export function AddressSheet({
         hint={/\d/.test(text) ? undefined : addressText.numberHint}
         autoCorrect={false}
       />
-      <PinPicker pin={pin} onMove={(point) => setPin({ ...pin, ...point, borough: null })} />
+      {text !== pinnedText && !textError && (
+        <DistantPinNotice query={normalizeLine(text)} pin={pin} onSelectPlace={selectPlace} />
+      )}
+      <PinPicker
+        key={pinnedText}
+        pin={pin}
+        onMove={(point) => setPin({ ...pin, ...point, borough: null })}
+      />
       <BoroughChoice
         location={location}
         value={borough}
