@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { groupByPin } from './pins';
+import { clusterResults } from './pins';
 
 const buildResult = (caregiverId, lat) => ({ caregiver: { caregiverId, pin: { lat, lng: -99 } } });
 
@@ -10,9 +10,9 @@ const inSameCell = buildResult('inSameCell', 19.4);
 const results = [first, inNextCell, inSameCell];
 
 test('zoomed in, only caregivers of one grid cell share a marker', () => {
-  expect(groupByPin(results, 2)).toEqual([[first, inSameCell], [inNextCell]]);
+  expect(clusterResults(results, 2)).toEqual([[first, inSameCell], [inNextCell]]);
 });
 
 test('zoomed out, neighboring cells share a marker too', () => {
-  expect(groupByPin(results, 20)).toEqual([results]);
+  expect(clusterResults(results, 20)).toEqual([results]);
 });

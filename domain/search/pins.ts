@@ -23,17 +23,17 @@ function hasMarkerOverlap(
 }
 
 /** Groups the results whose markers would overlap at this scale, keeping their order. */
-export function groupByPin(
+export function clusterResults(
   results: readonly SearchResult[],
   metersPerPixel: number,
 ): ResultCluster[] {
-  const groups: ResultCluster[] = [];
+  const clusters: ResultCluster[] = [];
   for (const result of results) {
-    const group = groups.find(([first]) =>
+    const cluster = clusters.find(([first]) =>
       hasMarkerOverlap(first.caregiver.pin, result.caregiver.pin, metersPerPixel),
     );
-    if (group) group.push(result);
-    else groups.push([result]);
+    if (cluster) cluster.push(result);
+    else clusters.push([result]);
   }
-  return groups;
+  return clusters;
 }

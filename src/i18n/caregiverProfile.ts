@@ -52,6 +52,7 @@ export function describeHomeFacts(facts: HomeFacts): Record<keyof HomeFacts, str
 }
 
 export const caregiverProfileText = {
+  title: (name: string) => `Perfil de ${name}`,
   previousPhoto: 'Foto anterior',
   nextPhoto: 'Foto siguiente',
   completedBookings: (count: number) =>
@@ -63,6 +64,8 @@ export const caregiverProfileText = {
       count === 0 ? 'Sin perros en casa' : `${formatCount(count, 'perro')} en casa`,
   },
   about: (name: string) => `Sobre ${name}`,
+  expand: 'Leer más',
+  collapse: 'Leer menos',
   checks: {
     title: 'Qué verificamos',
     identity: 'Identidad',

@@ -12,6 +12,10 @@ export const ownerHomeText = {
     title: (name: string) => `${name} aceptó tu solicitud`,
     subtitle: (total: string, deadline: string) => `Paga ${total} antes de ${deadline}`,
   },
+  bookingsFailed: {
+    title: 'No pudimos cargar tus reservas',
+    subtitle: 'Toca para intentar de nuevo.',
+  },
   nextBooking: 'Tu próxima reserva',
   nearby: {
     title: 'Cerca de ti',

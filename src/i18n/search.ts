@@ -22,6 +22,7 @@ export const searchText = {
     walk: 'Por tu colonia',
   } satisfies Record<Service, string>,
   summary: {
+    fallbackDog: 'Perro mediano',
     chooseDates: 'Elige fechas',
     editDraft: (summary: string) => `Cambiar servicio, fechas y perros: ${summary}`,
     near: 'Cerca de',

@@ -4,7 +4,6 @@ import { createCaregiver, DEFAULT_SERVICES } from '../../dev/factories/caregiver
 import { createOwner } from '../../dev/factories/users';
 import { DAY_MS } from '../../domain/time';
 import { expect, test } from '../e2e/support/fixtures';
-import { goOffline } from '../e2e/support/network';
 import {
   getNoResultsHeading,
   getResultCards,
@@ -12,6 +11,7 @@ import {
   searchCaregivers,
 } from '../e2e/support/searchSteps';
 import { captureScreen } from './capture';
+import { captureFailedState, captureOfflineState } from './faultStates';
 
 const CAREGIVERS = [
   {
@@ -63,6 +63,9 @@ test('Buscar and the comparison', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Filtros' }).click();
   await captureScreen(page, 'search-filters', { isCore: true });
   await page.getByRole('button', { name: 'Ver 5 cuidadores' }).click();
+  await page.getByRole('button', { name: /^Ordenar por/ }).click();
+  await captureScreen(page, 'search-sort');
+  await page.getByRole('radio', { name: 'Más cerca' }).click();
 
   await page.getByRole('tab', { name: 'Mapa' }).click();
   await page.getByRole('button', { name: /^Ver en el mapa .* y 1 más/ }).click();
@@ -77,6 +80,12 @@ test('Buscar and the comparison', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Comparar (3)' }).click();
   await expect(page.getByText('Reservas completadas')).toBeVisible();
   await captureScreen(page, 'compare', { isCore: true });
+  await captureOfflineState(page, 'compare');
+  await captureFailedState(page, 'compare');
+
+  await page.goto('/comparar/unknown');
+  await expect(page.getByText('No hay nada que comparar')).toBeVisible();
+  await captureScreen(page, 'compare-empty');
 });
 
 test('Buscar when empty, failed and offline', async ({ server, openApp }) => {
@@ -85,21 +94,25 @@ test('Buscar when empty, failed and offline', async ({ server, openApp }) => {
   const owner = await createOwner(server, { home: ADDRESSES.coyoacan, dogs: [] });
   const page = await openApp(owner, '/buscar');
 
-  await page.route('**/us-central1/search', (route) => route.abort());
   await searchCaregivers(page, 'daycare', getStayDays()[0]);
-  await expect(page.getByText('No pudimos cargar esto')).toBeVisible();
-  await captureScreen(page, 'search-failed');
-
-  await page.unrouteAll();
   await page.getByRole('checkbox', { name: 'Sin perros en casa' }).click();
   await expect(getNoResultsHeading(page)).toBeVisible();
   await captureScreen(page, 'search-empty');
+  await page.getByRole('tab', { name: 'Mapa' }).click();
+  const showOptionsButton = page.getByRole('button', { name: 'Ver opciones' });
+  await expect(showOptionsButton).toBeVisible();
+  await captureScreen(page, 'search-map-empty');
 
+  await showOptionsButton.click();
   await page.getByRole('button', { name: 'Hay 1 a 10 km' }).click();
   await expect(getResultCards(page)).toHaveCount(1);
-  await goOffline(page);
-  await expect(page.getByText(/Última actualización/)).toBeVisible();
-  await captureScreen(page, 'search-offline');
+  await captureOfflineState(page, 'search');
+  await captureFailedState(page, 'search');
+
+  await page.getByRole('tab', { name: 'Mapa' }).click();
+  await expect(page.getByRole('button', { name: /^Ver en el mapa/ })).toBeVisible();
+  await captureOfflineState(page, 'search-map');
+  await captureFailedState(page, 'search-map');
 });
 
 test('Inicio', async ({ server, openApp }) => {
@@ -120,8 +133,8 @@ test('Inicio', async ({ server, openApp }) => {
   await expect(page.getByText('Ximena aceptó tu solicitud')).toBeVisible();
   await captureScreen(page, 'owner-home-bookings', { isCore: true });
 
-  await goOffline(page);
-  await captureScreen(page, 'owner-home-offline');
+  await captureOfflineState(page, 'owner-home');
+  await captureFailedState(page, 'owner-home');
 });
 
 test('Inicio for a new owner in an empty city', async ({ server, openApp }) => {

@@ -1,4 +1,4 @@
-import { getErrorCode } from '../../../domain/errors';
+import { isTransientError } from '../../../domain/errors';
 import { useBookingNavigation } from '../../hooks/booking/useBookingNavigation';
 import { caregiverScreenText, summaryText } from '../../i18n/bookingDraft';
 import { Button } from '../ui/Button';
@@ -15,8 +15,7 @@ export function CaregiverLoadState({
 }) {
   const { exitToOwnerTab } = useBookingNavigation();
   if (!error) return <Skeleton />;
-  if (getErrorCode(error) !== 'caregiverUnavailable')
-    return <ErrorState error={error} onRetry={onRetry} />;
+  if (isTransientError(error)) return <ErrorState error={error} onRetry={onRetry} />;
 
   return (
     <EmptyState

@@ -9,6 +9,7 @@ import { Section } from '../ui/Section';
 import { ApproximateArea } from './ApproximateArea';
 import { CaregiverReviews } from './CaregiverReviews';
 import { CaregiverSummary } from './CaregiverSummary';
+import { ExpandableText } from './ExpandableText';
 import { HomeFactsCard } from './HomeFactsCard';
 import { HomePhotoPager } from './HomePhotoPager';
 import { PledgeCard } from './PledgeCard';
@@ -35,7 +36,7 @@ export function CaregiverDetails({ caregiver, draftHome }: CaregiverDetailsProps
       </View>
       {Boolean(profile.bio) && (
         <Section title={text.about(getFirstName(profile))}>
-          <AppText selectable>{profile.bio}</AppText>
+          <ExpandableText variant="body" text={profile.bio} />
         </Section>
       )}
       <Section title={text.checks.title}>
@@ -47,18 +48,18 @@ export function CaregiverDetails({ caregiver, draftHome }: CaregiverDetailsProps
           <PledgeCard pledgedAt={home.pledgedAt} />
         </Section>
       )}
-      <Section title={text.rates.title}>
-        <RatesCard caregiver={caregiver} />
-      </Section>
-      <Section title={text.calendar.title}>
-        <PublicCalendar caregiver={caregiver} />
-      </Section>
       <Section title={text.reviews.title}>
         {profile.ratingCount > 0 ? (
           <CaregiverReviews profile={profile} />
         ) : (
           <AppText color="secondary">{text.reviews.none}</AppText>
         )}
+      </Section>
+      <Section title={text.rates.title}>
+        <RatesCard caregiver={caregiver} />
+      </Section>
+      <Section title={text.calendar.title}>
+        <PublicCalendar caregiver={caregiver} />
       </Section>
       <Section title={text.area.title}>
         <ApproximateArea profile={profile} />

@@ -16,7 +16,7 @@ export function CaregiverSummary({ profile }: { profile: CaregiverProfile }) {
       <View className="flex-row items-center gap-4">
         <UserThumbnail url={profile.photoUrl} size={76} />
         <View className="flex-1 gap-0.5">
-          <AppText role="heading" aria-level={2} variant="title">
+          <AppText role="heading" aria-level={2} variant="title" numberOfLines={2}>
             {profile.displayName}
           </AppText>
           <AppText variant="small" color="secondary">

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { caregiverProfileText as text, homeText } from '../../i18n/caregiverProfile';
 import { PhotoViewer } from '../photos/PhotoViewer';
 import { Chip } from '../ui/Chip';
@@ -10,6 +11,8 @@ import { Touchable } from '../ui/Touchable';
 
 /** Swipes through the home's photos. A tap opens them full screen. */
 export function HomePhotoPager({ photoUrls }: { photoUrls: string[] }) {
+  // A mouse cannot swipe, so a wide window also has buttons.
+  const isWide = useIsWideLayout();
   const scrollView = useRef<ScrollView>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [pageIndex, setPageIndex] = useState(0);
@@ -49,22 +52,26 @@ export function HomePhotoPager({ photoUrls }: { photoUrls: string[] }) {
         ))}
       </ScrollView>
 
-      <View className="absolute left-2">
-        <IconButton
-          variant="floating"
-          icon="chevron-back"
-          label={text.previousPhoto}
-          onPress={() => scrollByPages(-1)}
-        />
-      </View>
-      <View className="absolute right-2">
-        <IconButton
-          variant="floating"
-          icon="chevron-forward"
-          label={text.nextPhoto}
-          onPress={() => scrollByPages(1)}
-        />
-      </View>
+      {isWide && (
+        <>
+          <View className="absolute left-2">
+            <IconButton
+              variant="floating"
+              icon="chevron-back"
+              label={text.previousPhoto}
+              onPress={() => scrollByPages(-1)}
+            />
+          </View>
+          <View className="absolute right-2">
+            <IconButton
+              variant="floating"
+              icon="chevron-forward"
+              label={text.nextPhoto}
+              onPress={() => scrollByPages(1)}
+            />
+          </View>
+        </>
+      )}
       <View aria-hidden className="absolute bottom-3 right-3">
         <Chip icon="images" label={`${pageIndex + 1} / ${photoUrls.length}`} />
       </View>

@@ -27,15 +27,17 @@ function ServiceRates({ service, rates }: { service: Service; rates: SizeRates }
           {commonText.serviceUnits[service]}
         </AppText>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {DOG_SIZES.map((size) => (
-          <View key={size} accessible className="flex-1 items-center rounded-xl bg-page py-2">
+          <View
+            key={size}
+            accessible
+            className="min-w-[30%] grow items-center rounded-xl bg-page px-1 py-2"
+          >
             <AppText variant="detail" color="secondary">
               {commonText.dogSizes[size]}
             </AppText>
-            <AppText variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
-              {formatMoneyShort(rates[size])}
-            </AppText>
+            <AppText variant="bodyStrong">{formatMoneyShort(rates[size])}</AppText>
           </View>
         ))}
       </View>

@@ -8,13 +8,16 @@ import { formatDay } from '../../i18n/format';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { ExpandableText } from './ExpandableText';
 
 export function ReviewCard({ review }: { review: PublicReview }) {
   return (
     <Card className="gap-2">
       <View className="flex-row gap-3">
         <View className="flex-1">
-          <AppText variant="bodyStrong">{review.authorName}</AppText>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {review.authorName}
+          </AppText>
           <AppText variant="detail" color="secondary">
             {commonText.services[review.service]} ·{' '}
             {formatDay(toDay(review.createdAt), 'MMMM yyyy')}
@@ -36,11 +39,7 @@ export function ReviewCard({ review }: { review: PublicReview }) {
           ))}
         </View>
       </View>
-      {Boolean(review.comment) && (
-        <AppText variant="small" selectable>
-          {review.comment}
-        </AppText>
-      )}
+      {review.comment ? <ExpandableText variant="small" text={review.comment} /> : null}
     </Card>
   );
 }

@@ -33,7 +33,7 @@ export function CityMap({ className = '', children, ...mapProps }: CityMapProps)
       {data && size ? (
         <>
           <data.LeafletMap {...mapProps} defaultCamera={CITY_CAMERA} size={size} />
-          <MapCredits bottomInset={mapProps.bottomInset ?? 0} />
+          <MapCredits />
           {children}
         </>
       ) : (

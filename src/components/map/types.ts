@@ -45,7 +45,7 @@ export interface CityMapProps extends PropsWithChildren {
   circles?: readonly MapCircle[];
   /** False for a map inside a scrolling page, whose gestures it would capture. */
   isInteractive?: boolean;
-  /** The height of whatever covers the map's bottom edge. The credits stay above it. */
+  /** The height of whatever covers the map's bottom edge. The camera centers above it. */
   bottomInset?: number;
   /** Called when a pan or zoom by the user ends, and never for a change of `camera`. */
   onUserMove?: (camera: MapCamera) => void;

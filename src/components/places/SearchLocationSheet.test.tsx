@@ -13,8 +13,9 @@ jest.mock('expo-location', () => ({
 }));
 
 const POSITION = { coords: { latitude: 19.418, longitude: -99.163 } };
-const onSelect = jest.fn();
+let store;
 
+const getSearchLocation = () => store.getState().search.location;
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 function delayPosition(delayMs) {
@@ -29,11 +30,10 @@ async function requestCurrentPosition() {
 }
 
 beforeEach(async () => {
-  onSelect.mockClear();
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
   Location.getCurrentPositionAsync.mockResolvedValue(POSITION);
   backend.actions['places.locatePoint'] = () => ({ borough: '09015', neighborhood: 'Roma Norte' });
-  await renderInApp(<SearchLocationSheet onSelect={onSelect} onClose={jest.fn()} />);
+  ({ store } = await renderInApp(<SearchLocationSheet onClose={jest.fn()} />));
   jest.useFakeTimers();
 });
 
@@ -43,7 +43,7 @@ afterEach(() => {
 
 test('the current position is named after its neighborhood', async () => {
   await requestCurrentPosition();
-  expect(onSelect).toHaveBeenCalledWith({
+  expect(getSearchLocation()).toEqual({
     label: 'Roma Norte',
     lat: 19.418,
     lng: -99.163,
@@ -56,7 +56,7 @@ test('a denied permission asks for a typed address', async () => {
   await requestCurrentPosition();
 
   expect(screen.getByText(/No tenemos permiso.*Escribe una dirección/)).toBeOnTheScreen();
-  expect(onSelect).not.toHaveBeenCalled();
+  expect(getSearchLocation()).toBeNull();
 });
 
 test('a position that times out asks for a typed address', async () => {
@@ -65,7 +65,7 @@ test('a position that times out asks for a typed address', async () => {
   await advanceTime(12_000);
 
   expect(screen.getByText(/No pudimos obtener.*Escribe una dirección/)).toBeOnTheScreen();
-  expect(onSelect).not.toHaveBeenCalled();
+  expect(getSearchLocation()).toBeNull();
 });
 
 test('a position that arrives after the user began typing is ignored', async () => {
@@ -74,7 +74,7 @@ test('a position that arrives after the user began typing is ignored', async () 
   fireEvent.changeText(screen.getByLabelText('Dirección, colonia o código postal'), 'P');
   await advanceTime(4000);
 
-  expect(onSelect).not.toHaveBeenCalled();
+  expect(getSearchLocation()).toBeNull();
 });
 
 test('a position outside the service area says so', async () => {
@@ -82,5 +82,5 @@ test('a position outside the service area says so', async () => {
   await requestCurrentPosition();
 
   expect(screen.getByText(/Aún no llegamos aquí/)).toBeOnTheScreen();
-  expect(onSelect).not.toHaveBeenCalled();
+  expect(getSearchLocation()).toBeNull();
 });

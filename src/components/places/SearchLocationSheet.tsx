@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import { getBoroughName } from '../../../domain/boroughs';
 import type { SearchLocation } from '../../../domain/place';
-import { getHomeAddress } from '../../../domain/user';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useSearchLocation } from '../../hooks/search/useSearchLocation';
 import { placeText } from '../../i18n/places';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { placeSearched } from '../../store/places/recentPlaces';
@@ -12,24 +11,23 @@ import { Sheet } from '../ui/Sheet';
 import { PlaceRow } from './PlaceRow';
 import { PlaceSearch } from './PlaceSearch';
 
-interface SearchLocationSheetProps {
-  /** The caller closes the sheet. */
-  onSelect: (location: SearchLocation) => void;
-  onClose: () => void;
-}
-
 /** Chooses where to search: home, the current position, a recent place or a typed one. */
-export function SearchLocationSheet({ onSelect, onClose }: SearchLocationSheetProps) {
+export function SearchLocationSheet({ onClose }: { onClose: () => void }) {
   const dispatch = useAppDispatch();
   const recentLocations = useAppSelector((state) => state.recentPlaces.locations);
-  const { text: homeText, ...homePoint } = getHomeAddress(useCurrentUser());
+  const { homeLocation, selectLocation } = useSearchLocation();
   const [typedText, setTypedText] = useState('');
   const text = placeText.searchLocation;
 
-  function selectAndRemember({ label, lat, lng, borough }: SearchLocation) {
+  function applyLocation(location: SearchLocation) {
+    selectLocation(location);
+    onClose();
+  }
+
+  function applyTypedLocation({ label, lat, lng, borough }: SearchLocation) {
     const location = { label, lat, lng, borough };
     dispatch(placeSearched(location));
-    onSelect(location);
+    applyLocation(location);
   }
 
   return (
@@ -39,14 +37,14 @@ export function SearchLocationSheet({ onSelect, onClose }: SearchLocationSheetPr
         placeholder={text.placeholder}
         text={typedText}
         onChangeText={setTypedText}
-        onSelectPlace={selectAndRemember}
-        onSelectCurrentLocation={onSelect}
+        onSelectPlace={applyTypedLocation}
+        onSelectCurrentLocation={applyLocation}
       >
         <PlaceRow
           icon="home"
           title={text.home}
-          subtitle={homeText}
-          onPress={() => onSelect({ ...homePoint, label: text.home })}
+          subtitle={homeLocation.label}
+          onPress={() => applyLocation(homeLocation)}
         />
         {recentLocations.length > 0 && (
           <AppText role="heading" aria-level={3} variant="smallStrong" className="pb-1 pt-4">
@@ -59,7 +57,7 @@ export function SearchLocationSheet({ onSelect, onClose }: SearchLocationSheetPr
             icon="time"
             title={location.label}
             subtitle={getBoroughName(location.borough)}
-            onPress={() => selectAndRemember(location)}
+            onPress={() => applyTypedLocation(location)}
           />
         ))}
       </PlaceSearch>

@@ -1,22 +1,25 @@
-import { useFavorites } from '../../hooks/search/useFavorites';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { HeartButton, type HeartButtonProps } from './HeartButton';
+import type { ComponentProps } from 'react';
 
-interface FavoriteButtonProps extends Pick<HeartButtonProps, 'variant'> {
-  caregiverId: string;
+import { searchText } from '../../i18n/search';
+import { IconButton } from '../ui/IconButton';
+
+interface FavoriteButtonProps {
+  isFavorite: boolean;
+  onPress: () => void;
+  /** Names the caregiver for screen readers, where a screen has several of these buttons. */
+  displayName?: string;
+  variant?: ComponentProps<typeof IconButton>['variant'];
 }
 
-/** A heart with its own listener. A list shares one `useFavorites` and draws `HeartButton`s. */
-export function FavoriteButton({ caregiverId, variant }: FavoriteButtonProps) {
-  const user = useCurrentUser();
-  const { favoriteIds, toggleFavorite } = useFavorites();
-  if (!user.roles.includes('owner') || user.id === caregiverId) return null;
-
+export function FavoriteButton({ isFavorite, onPress, displayName, variant }: FavoriteButtonProps) {
+  const { add, remove } = searchText.favorite;
   return (
-    <HeartButton
-      isFavorite={favoriteIds.includes(caregiverId)}
+    <IconButton
+      icon={isFavorite ? 'heart' : 'heart-outline'}
+      label={isFavorite ? remove(displayName) : add(displayName)}
+      color={isFavorite && variant !== 'header' ? 'live' : undefined}
       variant={variant}
-      onPress={() => toggleFavorite(caregiverId)}
+      onPress={onPress}
     />
   );
 }

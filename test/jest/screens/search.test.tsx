@@ -8,6 +8,7 @@ import { calculatePrice } from '../../../domain/price';
 import { buildCaregiverSummary } from '../../../domain/search/card';
 import { toSortKey } from '../../../domain/search/order';
 import { addDays, toDay } from '../../../domain/time';
+import { CaregiverScreen } from '../../../src/screens/caregiver/containers/CaregiverScreen';
 import { CompareScreen } from '../../../src/screens/compare/containers/CompareScreen';
 import { OwnerHomeScreen } from '../../../src/screens/owner-home/containers/OwnerHomeScreen';
 import { CaregiverSearchScreen } from '../../../src/screens/search/containers/CaregiverSearchScreen';
@@ -15,6 +16,7 @@ import { draftUpdated } from '../../../src/store/booking/draft';
 import { searchUpdated } from '../../../src/store/search/slice';
 import { backend } from '../backend';
 import { buildBooking, TEST_CAREGIVER_USER, TEST_DOG } from '../builders';
+import { animateToRegion } from '../mapsMock';
 import { renderInApp } from '../render';
 
 jest.mock('../../../src/services/nativeMaps', () => ({ isNativeMapAvailable: () => true }));
@@ -46,6 +48,7 @@ async function renderWithSearch(element, { service = 'boarding', ...search } = {
     store.dispatch(searchUpdated(search));
     store.dispatch(draftUpdated({ selection }));
   });
+  return { store };
 }
 
 const renderSearch = (options) => renderWithSearch(<CaregiverSearchScreen />, options);
@@ -124,12 +127,80 @@ describe('Buscar', () => {
     expect(await screen.findByText(/quien también pasee en Benito Juárez/)).toBeOnTheScreen();
   });
 
+  test('names the dog size that it prices for an owner with no dog', async () => {
+    backend.queries.dogs = [];
+    await renderSearch({ view: 'map' });
+
+    expect(await screen.findByText('Hospedaje · Perro mediano')).toBeOnTheScreen();
+  });
+
+  test('does not save a long list on the device', async () => {
+    const results = Array.from({ length: 61 }, (_, index) => ({
+      ...RESULTS[0],
+      caregiver: { ...RESULTS[0].caregiver, caregiverId: String(index) },
+    }));
+    findCaregivers.mockReturnValue({ ...PAGE, results, totalCount: 61 });
+    const { store } = await renderSearch();
+    await screen.findByText('61 cuidadores a 5 km');
+
+    expect(store.getState().cache.entries['search.findCaregivers']).toBeUndefined();
+  });
+
   test('says when the place is outside the service area', async () => {
     findCaregivers.mockRejectedValue(new AppError('outsideServiceArea'));
     await renderSearch();
 
     expect(await screen.findByText('Aún no llegamos aquí')).toBeOnTheScreen();
   });
+});
+
+describe('searching the area in view', () => {
+  function moveMap(delta = 0.02) {
+    const region = {
+      latitude: 19.42,
+      longitude: -99.16,
+      latitudeDelta: delta,
+      longitudeDelta: delta,
+    };
+    fireEvent(screen.getByTestId('map'), 'regionChangeComplete', region, { isGesture: true });
+  }
+
+  /** The view's radius is about 1 km, and the new search finds one caregiver at `distanceM`. */
+  async function searchArea(distanceM) {
+    backend.actions['places.locatePoint'] = () => ({ borough: '09015', neighborhood: 'Roma' });
+    await renderSearch({ view: 'map' });
+    await screen.findByLabelText(/^Ver en el mapa a Mariana/);
+    fireEvent(screen.getByTestId('map'), 'mapReady');
+    moveMap();
+    animateToRegion.mockClear();
+    findCaregivers.mockReturnValue({ ...PAGE, results: [{ ...RESULTS[1], distanceM }] });
+    await pressByLabel('Buscar en esta zona');
+    await screen.findByLabelText(/^Ver en el mapa a Diego/);
+  }
+
+  test('keeps the view if a result is in it', async () => {
+    await searchArea(400);
+    expect(animateToRegion).not.toHaveBeenCalled();
+  });
+
+  test('fits the results if all are out of view', async () => {
+    await searchArea(3000);
+    expect(animateToRegion).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not offered after a zoom that would repeat the search', async () => {
+    await searchArea(400);
+    moveMap(0.01);
+    expect(screen.queryByLabelText('Buscar en esta zona')).toBeNull();
+  });
+});
+
+test('a profile link with a malformed id offers a search', async () => {
+  backend.actions['caregivers.getPublicProfile'] = () =>
+    Promise.reject(new AppError('invalidInput'));
+  await renderInApp(<CaregiverScreen route={{ params: { caregiverId: 'x' } }} />);
+
+  expect(await screen.findByText('Este perfil no está disponible')).toBeOnTheScreen();
 });
 
 describe('comparison', () => {
@@ -146,6 +217,14 @@ describe('comparison', () => {
     expect(await screen.findByText(/Ya no hay lugar/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Reservar con Diego R.')).toBeDisabled();
     expect(screen.getByLabelText('Reservar con Mariana O.')).toBeEnabled();
+  });
+
+  test('leads to Buscar when the server refuses the search', async () => {
+    backend.actions['search.compareCaregivers'] = () =>
+      Promise.reject(new AppError('outsideServiceArea'));
+    await renderWithSearch(<CompareScreen route={route} />);
+
+    expect(await screen.findByLabelText('Ir a Buscar')).toBeOnTheScreen();
   });
 
   test('leads to Buscar when there are no dates', async () => {

@@ -4,32 +4,48 @@ import { CaregiverLoadState } from '../../../components/booking/CaregiverLoadSta
 import { CaregiverDetails } from '../../../components/caregiver/CaregiverDetails';
 import { FavoriteButton } from '../../../components/search/FavoriteButton';
 import { Page } from '../../../components/ui/Page';
+import { ResourceView } from '../../../components/ui/ResourceView';
+import { useFavorites } from '../../../hooks/search/useFavorites';
 import { useActionQuery } from '../../../hooks/useActionQuery';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { caregiverScreenText } from '../../../i18n/bookingDraft';
+import { getFirstName } from '../../../i18n/bookingStatus';
+import { caregiverProfileText } from '../../../i18n/caregiverProfile';
 import { CaregiverFooter } from './CaregiverFooter';
 
 export function CaregiverScreen({ route }: StaticScreenProps<{ caregiverId: string }>) {
   const { caregiverId } = route.params;
   const user = useCurrentUser();
-  const {
-    data: caregiver,
-    error,
-    retry,
-  } = useActionQuery('caregivers.getPublicProfile', { caregiverId });
-  const canBook = user.roles.includes('owner') && user.id !== caregiverId;
+  const { favoriteIds, toggleFavorite } = useFavorites();
+  const resource = useActionQuery('caregivers.getPublicProfile', { caregiverId });
+  const caregiver = resource.data;
 
+  if (!caregiver) {
+    return (
+      <Page title={caregiverScreenText.title}>
+        <CaregiverLoadState error={resource.error} onRetry={resource.retry} />
+      </Page>
+    );
+  }
+
+  const canBook = user.roles.includes('owner') && user.id !== caregiverId;
   return (
     <Page
-      title={caregiverScreenText.title}
-      actions={caregiver && <FavoriteButton caregiverId={caregiverId} variant="header" />}
-      footer={caregiver && canBook && <CaregiverFooter caregiver={caregiver} />}
+      title={caregiverProfileText.title(getFirstName(caregiver.profile))}
+      actions={
+        canBook && (
+          <FavoriteButton
+            variant="header"
+            isFavorite={favoriteIds.includes(caregiverId)}
+            onPress={() => toggleFavorite(caregiverId)}
+          />
+        )
+      }
+      footer={canBook && <CaregiverFooter caregiver={caregiver} />}
     >
-      {caregiver ? (
-        <CaregiverDetails caregiver={caregiver} />
-      ) : (
-        <CaregiverLoadState error={error} onRetry={retry} />
-      )}
+      <ResourceView resource={resource}>
+        {(data) => <CaregiverDetails caregiver={data} />}
+      </ResourceView>
     </Page>
   );
 }

@@ -9,6 +9,8 @@ const MAX_DETAIL_LINES = 7;
 
 function Cell({ rowLabel, cell }: { rowLabel: string; cell: ComparisonCell }) {
   const { displayName, value, detail, isBest } = cell;
+  // An amount must shrink to fit, since a line break would fall between its digits.
+  const isSingleWord = !value.includes(' ');
   const description = [value, detail, isBest && compareText.best].filter(Boolean).join(', ');
   return (
     <View
@@ -20,6 +22,8 @@ function Cell({ rowLabel, cell }: { rowLabel: string; cell: ComparisonCell }) {
       <AppText
         variant="smallStrong"
         color={isBest ? 'brand' : 'primary'}
+        numberOfLines={isSingleWord ? 1 : undefined}
+        adjustsFontSizeToFit={isSingleWord}
         className="w-full text-center"
       >
         {value}

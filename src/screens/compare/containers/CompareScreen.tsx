@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
 import type { CaregiverProfile } from '../../../../domain/caregiver';
-import { getErrorCode } from '../../../../domain/errors';
+import { isTransientError } from '../../../../domain/errors';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Notice } from '../../../components/ui/Notice';
@@ -41,12 +41,12 @@ export function CompareScreen({ route }: StaticScreenProps<{ caregiverIds: strin
     openThread({ ownerId, caregiverId: userId }, { displayName, photoUrl });
   }
 
-  const isLinkInvalid = getErrorCode(comparison.error) === 'invalidInput';
-  if (!schedule || isLinkInvalid || caregivers?.length === 0) {
+  const isRefused = comparison.error !== null && !isTransientError(comparison.error);
+  if (!schedule || isRefused || caregivers?.length === 0) {
     const { title, text, action } = compareText.empty;
     return (
       <Page title={compareText.title}>
-        <EmptyState icon="git-compare" title={title} text={text}>
+        <EmptyState icon="people" title={title} text={text}>
           <Button
             label={action}
             onPress={() => navigation.navigate('Tabs', { screen: 'Search' }, { pop: true })}

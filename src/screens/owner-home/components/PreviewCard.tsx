@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { CaregiverPreview } from '../../../../domain/search/preview';
 import { CaregiverPhoto } from '../../../components/search/CaregiverPhoto';
-import { HeartButton } from '../../../components/search/HeartButton';
+import { FavoriteButton } from '../../../components/search/FavoriteButton';
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { describeRating, RatingLabel } from '../../../components/ui/RatingLabel';
@@ -55,7 +55,7 @@ export function PreviewCard({ preview, isFavorite, onOpen, onToggleFavorite }: P
         </View>
       </Touchable>
       <View className="absolute right-1.5 top-1.5">
-        <HeartButton
+        <FavoriteButton
           variant="floating"
           isFavorite={isFavorite}
           displayName={caregiver.displayName}

@@ -6,8 +6,9 @@ import { buildOwnerAgenda } from '../../../../domain/search/ownerHome';
 import { toPublicIdentity } from '../../../../domain/user';
 import { BookingDraftSheet } from '../../../components/booking/BookingDraftSheet';
 import { BookingRow } from '../../../components/booking/BookingRow';
-import { LocationPickerSheet } from '../../../components/search/LocationPickerSheet';
+import { SearchLocationSheet } from '../../../components/places/SearchLocationSheet';
 import { ServiceTiles } from '../../../components/search/ServiceTiles';
+import { LinkRow } from '../../../components/ui/LinkRow';
 import { Logo } from '../../../components/ui/Logo';
 import { Page } from '../../../components/ui/Page';
 import { Section } from '../../../components/ui/Section';
@@ -33,12 +34,12 @@ export function OwnerHomeScreen() {
   const now = useServerTime();
   const { location } = useSearchLocation();
   const { data: dogs } = useDogs();
-  const { data: openBookings = [] } = useOpenBookings('owner');
+  const openBookings = useOpenBookings('owner');
   const { data: pastBookings = [] } = usePastBookings('owner');
   const [editedService, setEditedService] = useState<Service | null>(null);
   const [isEditingLocation, setIsEditingLocation] = useState(false);
 
-  const agenda = buildOwnerAgenda(openBookings, pastBookings, now);
+  const agenda = buildOwnerAgenda(openBookings.data ?? [], pastBookings, now);
   const { upcoming } = agenda;
   const editLocation = () => setIsEditingLocation(true);
 
@@ -48,6 +49,14 @@ export function OwnerHomeScreen() {
       leading={<Logo size={36} />}
       headerContent={<LocationButton label={location.label} onPress={editLocation} />}
     >
+      {!openBookings.data && openBookings.error && (
+        <LinkRow
+          tone="warning"
+          icon="alert-circle"
+          {...ownerHomeText.bookingsFailed}
+          onPress={openBookings.retry}
+        />
+      )}
       <AttentionSection agenda={agenda} needsFirstDog={dogs?.length === 0} now={now} />
       <Section title={ownerHomeText.question(dogs?.map((dog) => dog.name) ?? [])}>
         <ServiceTiles onSelect={setEditedService} />
@@ -73,7 +82,7 @@ export function OwnerHomeScreen() {
           onClose={() => setEditedService(null)}
         />
       )}
-      {isEditingLocation && <LocationPickerSheet onClose={() => setIsEditingLocation(false)} />}
+      {isEditingLocation && <SearchLocationSheet onClose={() => setIsEditingLocation(false)} />}
     </Page>
   );
 }

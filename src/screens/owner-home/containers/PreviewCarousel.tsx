@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { CaregiverPreview } from '../../../../domain/search/preview';
 import { useFavorites } from '../../../hooks/search/useFavorites';
-import { PreviewCard } from '../components/PreviewCard';
 import { Carousel } from '../components/Carousel';
+import { PreviewCard } from '../components/PreviewCard';
 
 export function PreviewCarousel({ previews }: { previews: CaregiverPreview[] }) {
   const navigation = useNavigation();

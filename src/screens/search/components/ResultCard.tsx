@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { isStay, type Schedule } from '../../../../domain/schedule';
 import type { SearchResult } from '../../../../domain/search/match';
 import { CaregiverPhoto } from '../../../components/search/CaregiverPhoto';
-import { HeartButton } from '../../../components/search/HeartButton';
+import { FavoriteButton } from '../../../components/search/FavoriteButton';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
@@ -59,7 +59,7 @@ export function ResultCard({
     .filter(Boolean)
     .join(', ');
 
-  // The padding makes up for the thinner border, so that ticking a card moves nothing.
+  // The padding makes up for the thinner border, so that selecting a card moves nothing.
   const borderClasses = isCompared ? 'border-2 border-brand' : 'border border-border p-px';
 
   return (
@@ -87,11 +87,11 @@ export function ResultCard({
         </View>
       </Touchable>
       <View className="absolute right-0.5 top-0.5">
-        <HeartButton isFavorite={isFavorite} displayName={name} onPress={onToggleFavorite} />
+        <FavoriteButton isFavorite={isFavorite} displayName={name} onPress={onToggleFavorite} />
       </View>
 
       <View className="mx-3 flex-row flex-wrap items-center justify-end border-t border-border py-2.5">
-        <View accessible className="grow">
+        <View aria-hidden className="grow">
           <AppText variant="heading">{total}</AppText>
           <AppText variant="detail" color="secondary" className="-mt-1">
             {text.total(schedule)}

@@ -2,36 +2,32 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { SearchLocation } from '../../../../domain/place';
-import type { SearchResult } from '../../../../domain/search/match';
-import { groupByPin, MAX_PINNED_RESULTS, type ResultCluster } from '../../../../domain/search/pins';
-import { fitCamera } from '../../../components/map/camera';
+import {
+  clusterResults,
+  MAX_PINNED_RESULTS,
+  type ResultCluster,
+} from '../../../../domain/search/pins';
 import { CityMap } from '../../../components/map/CityMap';
 import type { MapCamera, MapMarker } from '../../../components/map/types';
 import { Pill } from '../../../components/ui/Pill';
 import { searchText } from '../../../i18n/search';
 import { MapStatus } from './MapStatus';
-import { NextInGroupButton } from './NextInGroupButton';
+import { NextInClusterButton } from './NextInClusterButton';
 import type { RenderResult, SearchResults } from './types';
+import { useResultCamera } from './useResultCamera';
 
-const MIN_CAMERA_RADIUS_M = 700;
-const MIN_FITTED_COUNT = 10;
-// Used until the views have been measured.
 // A map widens a fitted camera to one of its own zoom levels, and does not report the result.
 const FITTED_ZOOM_MARGIN = 1.6;
+// Used until the views have been measured.
 const ESTIMATED_MAP_SIZE_PX = 390;
 const ESTIMATED_CARD_HEIGHT_PX = 190;
 
 const text = searchText.map;
 
-interface CameraMove {
-  queryHash: string;
-  camera: MapCamera;
-  cause: 'gesture' | 'selection';
-}
-
 interface ResultMapProps {
   search: SearchResults;
   location: SearchLocation;
+  radiusKm: number;
   isLocatingArea: boolean;
   renderResult: RenderResult;
   onSearchArea: (camera: MapCamera) => void;
@@ -40,15 +36,10 @@ interface ResultMapProps {
   className: string;
 }
 
-/** With many results, only the first half are fitted: in a wider view most pins would merge. */
-function fitResults(results: SearchResult[], origin: SearchLocation): MapCamera {
-  const fitted = results.slice(0, Math.max(MIN_FITTED_COUNT, results.length / 2));
-  return fitCamera([origin, ...fitted.map(({ caregiver }) => caregiver.pin)], MIN_CAMERA_RADIUS_M);
-}
-
 export function ResultMap({
   search,
   location,
+  radiusKm,
   isLocatingArea,
   renderResult,
   onSearchArea,
@@ -56,27 +47,29 @@ export function ResultMap({
   className,
 }: ResultMapProps) {
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [lastMove, setLastMove] = useState<CameraMove | null>(null);
   const [mapSizePx, setMapSizePx] = useState(ESTIMATED_MAP_SIZE_PX);
   const [cardHeightPx, setCardHeightPx] = useState(ESTIMATED_CARD_HEIGHT_PX);
 
-  const { queryHash } = search;
   const results = search.data?.results.slice(0, MAX_PINNED_RESULTS) ?? [];
-  // A new search fits the camera to its results again.
-  const move = lastMove?.queryHash === queryHash ? lastMove : null;
-  const camera = move?.camera ?? fitResults(results, location);
-  const hasPanned = move?.cause === 'gesture';
+  const { camera, cause, canSearchArea, recordMove } = useResultCamera({
+    queryHash: search.queryHash,
+    origin: location,
+    radiusKm,
+    results,
+  });
+  const isLoading = !search.data && !search.error;
 
-  const visibleRadiusM = camera.radiusM * (move ? 1 : FITTED_ZOOM_MARGIN);
-  const groups = groupByPin(results, (2 * visibleRadiusM) / mapSizePx);
+  const visibleRadiusM = camera.radiusM * (cause === 'fit' ? FITTED_ZOOM_MARGIN : 1);
+  const clusters = clusterResults(results, (2 * visibleRadiusM) / mapSizePx);
   const selectedResult = results.find(({ caregiver }) => caregiver.caregiverId === selectedId);
-  const selectedGroup = selectedResult && groups.find((group) => group.includes(selectedResult));
+  const selectedCluster =
+    selectedResult && clusters.find((cluster) => cluster.includes(selectedResult));
 
-  function buildPriceMarker(group: ResultCluster): MapMarker {
-    const { caregiverId, pin } = group[0].caregiver;
-    const isSelected = group === selectedGroup;
-    const { caregiver, totalCents } = isSelected && selectedResult ? selectedResult : group[0];
-    const otherCount = group.length - 1;
+  function buildPriceMarker(cluster: ResultCluster): MapMarker {
+    const { caregiverId, pin } = cluster[0].caregiver;
+    const isSelected = cluster === selectedCluster;
+    const { caregiver, totalCents } = isSelected && selectedResult ? selectedResult : cluster[0];
+    const otherCount = cluster.length - 1;
     return {
       ...pin,
       id: caregiverId,
@@ -87,7 +80,7 @@ export function ResultMap({
       onPress() {
         setSelectedId(caregiverId);
         // Centered, so that the card does not cover its own pin.
-        setLastMove({ queryHash, camera: { ...camera, center: pin }, cause: 'selection' });
+        recordMove({ camera: { ...camera, center: pin }, cause: 'selection' });
       },
     };
   }
@@ -108,17 +101,15 @@ export function ResultMap({
     >
       <CityMap
         label={text.label}
-        camera={search.data && !hasPanned ? camera : null}
-        markers={[originMarker, ...groups.map(buildPriceMarker)]}
+        camera={isLoading || cause === 'gesture' ? null : camera}
+        markers={[originMarker, ...clusters.map(buildPriceMarker)]}
         bottomInset={selectedResult ? cardHeightPx : 0}
-        onUserMove={(userCamera) =>
-          setLastMove({ queryHash, camera: userCamera, cause: 'gesture' })
-        }
+        onUserMove={(userCamera) => recordMove({ camera: userCamera, cause: 'gesture' })}
         onPress={() => setSelectedId(null)}
         className="flex-1"
       >
         <View pointerEvents="box-none" className="absolute inset-x-14 top-3 items-center">
-          {hasPanned && !isLocatingArea ? (
+          {canSearchArea && !isLocatingArea ? (
             <Pill
               isSelected
               icon="search"
@@ -129,14 +120,14 @@ export function ResultMap({
             <MapStatus search={search} isLocatingArea={isLocatingArea} onShowList={onShowList} />
           )}
         </View>
-        {selectedGroup && (
+        {selectedCluster && (
           <View
             pointerEvents="box-none"
             onLayout={(event) => setCardHeightPx(event.nativeEvent.layout.height)}
-            className="absolute bottom-0 w-full max-w-[420px] gap-2 self-end px-3 pb-3 pt-1"
+            className="absolute bottom-0 w-full max-w-[420px] gap-2 self-end px-3 pb-5 pt-1"
           >
-            <NextInGroupButton
-              group={selectedGroup}
+            <NextInClusterButton
+              cluster={selectedCluster}
               current={selectedResult}
               onSelect={setSelectedId}
             />

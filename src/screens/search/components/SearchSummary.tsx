@@ -46,7 +46,7 @@ export function SearchSummary({
   onEditDraft,
   onEditLocation,
 }: SearchSummaryProps) {
-  const care = [commonText.services[service], formatList(dogNames)].filter(Boolean).join(' · ');
+  const care = `${commonText.services[service]} · ${formatList(dogNames) || text.fallbackDog}`;
   const dates = schedule ? formatSchedule(schedule) : text.chooseDates;
 
   return (

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
@@ -7,6 +7,8 @@ import { searchText } from '../../../i18n/search';
 import type { ResultsView } from '../../../store/search/slice';
 
 const VIEWS = ['list', 'map'] as const;
+/** At the default font scale. In a narrower window, the icons would truncate the title. */
+const MIN_WIDTH_FOR_ICONS = 300;
 
 interface ViewSwitchProps {
   value: ResultsView;
@@ -14,6 +16,8 @@ interface ViewSwitchProps {
 }
 
 export function ViewSwitch({ value, onChange }: ViewSwitchProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const showIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   return (
     <View
       role="tablist"
@@ -35,7 +39,7 @@ export function ViewSwitch({ value, onChange }: ViewSwitchProps) {
             <View
               className={`min-h-9 flex-row items-center gap-1.5 rounded-full px-2.5 ${isSelected ? 'bg-on-header' : 'bg-header-control'}`}
             >
-              <Icon name={view} size={16} color={color} />
+              {showIcons && <Icon name={view} size={16} color={color} />}
               <AppText variant="smallStrong" color={color} maxFontSizeMultiplier={1.3}>
                 {searchText.views[view]}
               </AppText>

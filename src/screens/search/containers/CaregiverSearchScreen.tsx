@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import type { Service } from '../../../../domain/schedule';
 import { BookingDraftSheet } from '../../../components/booking/BookingDraftSheet';
-import { LocationPickerSheet } from '../../../components/search/LocationPickerSheet';
+import { SearchLocationSheet } from '../../../components/places/SearchLocationSheet';
 import { ServiceTiles } from '../../../components/search/ServiceTiles';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Page } from '../../../components/ui/Page';
@@ -94,7 +94,7 @@ export function CaregiverSearchScreen() {
           onClose={() => setEditedService(null)}
         />
       )}
-      {isEditingLocation && <LocationPickerSheet onClose={() => setIsEditingLocation(false)} />}
+      {isEditingLocation && <SearchLocationSheet onClose={() => setIsEditingLocation(false)} />}
     </Page>
   );
 }

@@ -96,6 +96,7 @@ export function SearchResultsPanel({
           <ResultMap
             search={search}
             location={location}
+            radiusKm={radiusKm}
             isLocatingArea={isLocatingArea}
             renderResult={renderResult}
             onSearchArea={searchArea}

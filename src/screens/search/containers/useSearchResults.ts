@@ -14,6 +14,8 @@ import type { SearchResults } from '../components/types';
 
 const ACTION = 'search.findCaregivers';
 const PAGE_SIZE = 20;
+/** A longer list would evict bookings and messages from the device cache. */
+const MAX_SAVED_RESULTS = 3 * PAGE_SIZE;
 const OFFLINE_ERROR = new AppError('offline');
 
 interface SavedSearch {
@@ -49,7 +51,8 @@ export function useSearchResults(query: SearchQuery | null): SearchResults {
   const { data: page, dataUpdatedAt } = search;
   const { entry, saveEntry } = useCacheEntry<SavedSearch>(ACTION);
   useEffect(() => {
-    if (page) saveEntry({ queryHash, page, updatedAt: toServerTime(dataUpdatedAt) });
+    if (!page || page.results.length > MAX_SAVED_RESULTS) return;
+    saveEntry({ queryHash, page, updatedAt: toServerTime(dataUpdatedAt) });
   }, [queryHash, page, dataUpdatedAt, saveEntry]);
 
   const saved = entry?.data.queryHash === queryHash ? entry.data : undefined;
