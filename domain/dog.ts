@@ -3,6 +3,9 @@ import type { Day } from './time';
 export const DOG_SIZES = ['small', 'medium', 'large'] as const;
 export type DogSize = (typeof DOG_SIZES)[number];
 
+/** The dog editor adds none past this. Archived dogs do not count. */
+export const MAX_DOGS_PER_OWNER = 50;
+
 /** Written by its owner, under `firestore.rules`. An empty string is an unanswered text field. */
 export interface Dog {
   id: string;

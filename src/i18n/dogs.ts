@@ -1,4 +1,4 @@
-import { getAgeInMonths, type Dog, type DogSize } from '../../domain/dog';
+import { getAgeInMonths, MAX_DOGS_PER_OWNER, type Dog, type DogSize } from '../../domain/dog';
 import type { Day } from '../../domain/time';
 import { commonText } from './common';
 import { formatCount } from './format';
@@ -21,6 +21,12 @@ export function formatDogFacts(
   return [breed, commonText.dogSizes[size], age, weight].filter(Boolean).join(' · ');
 }
 
+/** Returns why an owner of `dogCount` dogs cannot add another, or null if they can. */
+export function describeDogLimit(dogCount: number): string | null {
+  if (dogCount < MAX_DOGS_PER_OWNER) return null;
+  return `Puedes tener hasta ${MAX_DOGS_PER_OWNER} perros. Quita alguno para agregar otro.`;
+}
+
 export const dogsText = {
   listTitle: 'Mis perros',
   add: 'Agregar perro',
@@ -36,11 +42,11 @@ export const dogsText = {
     action: 'Ver mis perros',
   },
   saved: (name: string) => `Guardamos a ${name}.`,
-  limitReached: (limit: number) => `Ya tienes ${limit} perros. Quita uno para agregar otro.`,
   remove: {
     label: 'Quitar de mis perros',
     title: (name: string) => `¿Quitar a ${name}?`,
-    message: 'Ya no aparecerá en tu lista. Sus reservas no se cancelan y conservan sus datos.',
+    message:
+      'Saldrá de tu lista y ya no podrás editar sus cuidados. Sus reservas no se cancelan y conservan sus datos.',
     confirmLabel: 'Sí, quitar',
     done: (name: string) => `Quitamos a ${name} de tu lista.`,
   },

@@ -4,14 +4,16 @@ import type { Dog } from '../../domain/dog';
 import { getDocumentRef, runFirestoreRequest } from './firestore';
 import { createQuerySource } from './listeners';
 
-export const MAX_LISTED_DOGS = 50;
+// The most that rules allow. They cannot count documents, so two devices can add dogs past
+// `MAX_DOGS_PER_OWNER`, and those must still be listed.
+const DOG_QUERY_LIMIT = 500;
 
 export function createDogsSource(ownerId: string) {
   return createQuerySource('dogs', ownerId, [
     where('ownerId', '==', ownerId),
     where('archived', '==', false),
     orderBy('name'),
-    limit(MAX_LISTED_DOGS),
+    limit(DOG_QUERY_LIMIT),
   ]);
 }
 

@@ -1,5 +1,6 @@
 import { createOwner } from '../../dev/factories/users';
 import { renderIllustration } from '../../dev/illustrations/render';
+import { MAX_DOGS_PER_OWNER } from '../../domain/dog';
 import { readDocument } from '../../functions/src/core/firestore';
 import { addDog, openMyDogs, signUp } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
@@ -73,4 +74,12 @@ test('removing a dog archives it', async ({ openApp, server }) => {
   await expect(page.getByRole('heading', { name: 'Agrega tu primer perro' })).toBeVisible();
   const dog = await readDocument(server.context.db, 'dogs', owner.dogs[0].id);
   expect(dog.archived).toBe(true);
+});
+
+test("lists every dog of an owner who is past the editor's limit", async ({ openApp, server }) => {
+  const expectedCount = MAX_DOGS_PER_OWNER + 1;
+  const dogs = [...Array(expectedCount).fill({}), { archived: true }];
+  const page = await openApp(await createOwner(server, { dogs }), '/perros');
+
+  await expect(page.getByRole('button', { name: /^Canela/ })).toHaveCount(expectedCount);
 });

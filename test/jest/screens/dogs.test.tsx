@@ -1,6 +1,8 @@
 import { beforeEach, expect, it, jest } from '@jest/globals';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { buildDog } from '../../../dev/factories/dogs';
+import { MAX_DOGS_PER_OWNER } from '../../../domain/dog';
 import { AppError } from '../../../domain/errors';
 import { EditDogScreen } from '../../../src/screens/dog-editor/containers/EditDogScreen';
 import { NewDogScreen } from '../../../src/screens/dog-editor/containers/NewDogScreen';
@@ -50,6 +52,19 @@ it('retries a failed save with the same dog id', async () => {
   const [[firstDog], [secondDog]] = jest.mocked(createDog).mock.calls;
   expect(firstDog).toMatchObject({ name: 'Toby', size: 'large' });
   expect(secondDog).toEqual(firstDog);
+});
+
+it.each([
+  ['Agregar perro', DogsScreen],
+  ['Guardar', NewDogScreen],
+])('disables "%s" at the dog limit, with the reason', async (buttonName, Screen) => {
+  backend.queries.dogs = Array.from({ length: MAX_DOGS_PER_OWNER }, () =>
+    buildDog(TEST_DOG.ownerId),
+  );
+  await renderInApp(<Screen />);
+
+  expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
+  expect(screen.getByText(/Puedes tener hasta 50 perros/)).toBeVisible();
 });
 
 it('says when the dog of a link is not in the list', async () => {

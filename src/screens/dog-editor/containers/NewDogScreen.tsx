@@ -7,8 +7,8 @@ import { Page } from '../../../components/ui/Page';
 import { useUserId } from '../../../hooks/useCurrentUser';
 import { useDogs } from '../../../hooks/useDogs';
 import { useToast } from '../../../hooks/useToast';
-import { dogsText } from '../../../i18n/dogs';
-import { createDog, MAX_LISTED_DOGS } from '../../../services/dogs';
+import { describeDogLimit, dogsText } from '../../../i18n/dogs';
+import { createDog } from '../../../services/dogs';
 import { DogFields } from '../components/DogFields';
 import { useDogForm } from './useDogForm';
 
@@ -33,9 +33,7 @@ export function NewDogScreen() {
         <FormSaveButton
           form={form}
           isSaving={creation.isPending}
-          disabledReason={
-            otherDogs.length >= MAX_LISTED_DOGS ? dogsText.limitReached(MAX_LISTED_DOGS) : null
-          }
+          disabledReason={describeDogLimit(otherDogs.length)}
           onSave={(values) => creation.mutate({ ...values, id, ownerId, archived: false })}
         />
       }

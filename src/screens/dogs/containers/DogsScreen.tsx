@@ -8,20 +8,26 @@ import { Page } from '../../../components/ui/Page';
 import { ResourceView } from '../../../components/ui/ResourceView';
 import { useDogs } from '../../../hooks/useDogs';
 import { useServerTime } from '../../../hooks/useServerTime';
-import { dogsText } from '../../../i18n/dogs';
+import { describeDogLimit, dogsText } from '../../../i18n/dogs';
 import { DogRow } from '../components/DogRow';
 
 export function DogsScreen() {
   const navigation = useNavigation();
   const dogsResource = useDogs();
+  const dogCount = dogsResource.data?.length ?? 0;
   const today = toDay(useServerTime());
 
   const addButton = (
-    <Button icon="add" label={dogsText.add} onPress={() => navigation.navigate('NewDog')} />
+    <Button
+      icon="add"
+      label={dogsText.add}
+      disabledReason={describeDogLimit(dogCount)}
+      onPress={() => navigation.navigate('NewDog')}
+    />
   );
 
   return (
-    <Page title={dogsText.listTitle} footer={dogsResource.data?.length ? addButton : null}>
+    <Page title={dogsText.listTitle} footer={dogCount > 0 ? addButton : null}>
       <ResourceView resource={dogsResource}>
         {(dogs) =>
           dogs.length === 0 ? (
