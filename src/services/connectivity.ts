@@ -10,8 +10,9 @@ export function isOnline(): boolean {
   return onlineManager.isOnline();
 }
 
+/** Passes in the background, where iOS reports no network change and `isOnline` can be stale. */
 export function assertOnline(): void {
-  if (!isOnline()) throw new AppError('offline');
+  if (isForeground() && !isOnline()) throw new AppError('offline');
 }
 
 export function subscribeToConnectivity(onChange: (isOnline: boolean) => void): () => void {

@@ -1,9 +1,13 @@
 import { AppError } from '../../domain/errors';
 import { LIMITS } from '../../domain/limits';
 import { buildMediaPath, parseMediaUrl, type MediaLocation } from '../../domain/media';
+import { MINUTE_MS } from '../../domain/time';
 import type { MediaFile, MediaStore } from '../ports/mediaStore';
 import { getConfiguration } from './configuration';
 import { assertOnline } from './connectivity';
+import { raceTimeout } from './timeout';
+
+export const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export function requireMediaStore(): MediaStore {
   const { mediaStore } = getConfiguration();
@@ -18,7 +22,7 @@ export async function uploadMedia(file: MediaFile, location: MediaLocation): Pro
   assertOnline();
 
   try {
-    return await mediaStore.upload(file, buildMediaPath(location));
+    return await raceTimeout(mediaStore.upload(file, buildMediaPath(location)), UPLOAD_TIMEOUT_MS);
   } catch (error) {
     throw error instanceof AppError ? error : new AppError('unreachable');
   }

@@ -1,11 +1,10 @@
-import * as Linking from 'expo-linking';
-
 import { AppError } from '../../domain/errors';
 import { getConfiguration } from './configuration';
+import { openExternalUrl } from './externalLinks';
 
 export async function openWhatsAppChat(phone: string, prefilledText: string): Promise<void> {
   const phoneDigits = phone.replace(/\D/g, '');
-  await Linking.openURL(`https://wa.me/${phoneDigits}?text=${encodeURIComponent(prefilledText)}`);
+  await openExternalUrl(`https://wa.me/${phoneDigits}?text=${encodeURIComponent(prefilledText)}`);
 }
 
 export async function openSupportChat(prefilledText: string): Promise<void> {

@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image, type ImageContentFit } from 'expo-image';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { getIdToken } from '../../services/auth';
+import { subscribeToConnectivity, subscribeToForeground } from '../../services/connectivity';
 import { resolveMediaUrl } from '../../services/media';
 import { Icon, type IconName } from './Icon';
 
@@ -32,6 +33,30 @@ function useImageSource(url: string | null) {
   }, [uri, isPrivate, idToken]);
 }
 
+/** After `handleError`, `attemptIndex` increases at the next reconnection or return to the app. */
+function useLoadAttempt() {
+  const [attempt, setAttempt] = useState({ index: 0, hasFailed: false });
+
+  useEffect(() => {
+    if (!attempt.hasFailed) return undefined;
+
+    function retryLoad(canRetry: boolean) {
+      if (canRetry) setAttempt({ index: attempt.index + 1, hasFailed: false });
+    }
+    const unsubscribeFromConnectivity = subscribeToConnectivity(retryLoad);
+    const unsubscribeFromForeground = subscribeToForeground(retryLoad);
+    return () => {
+      unsubscribeFromConnectivity();
+      unsubscribeFromForeground();
+    };
+  }, [attempt]);
+
+  return {
+    attemptIndex: attempt.index,
+    handleError: () => setAttempt({ ...attempt, hasFailed: true }),
+  };
+}
+
 /** `className` or `style` must give it a size, which it keeps while the image loads. */
 export function MediaImage({
   url,
@@ -43,6 +68,7 @@ export function MediaImage({
   style,
 }: MediaImageProps) {
   const source = useImageSource(url);
+  const { attemptIndex, handleError } = useLoadAttempt();
   return (
     <View
       className={`items-center justify-center overflow-hidden bg-muted ${className}`}
@@ -51,7 +77,9 @@ export function MediaImage({
       <Icon name={placeholderIcon} size={placeholderSize} />
       {source && (
         <Image
+          key={attemptIndex}
           source={source}
+          onError={handleError}
           accessible={Boolean(label)}
           accessibilityLabel={label}
           contentFit={contentFit}
