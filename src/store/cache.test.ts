@@ -22,6 +22,13 @@ test('evicts the oldest entry when the cap is exceeded', () => {
   expect(getKeysAfter(actions)).toEqual(['second', 'third']);
 });
 
+test('keeps the profile even when it is the oldest entry', () => {
+  const actions = ['users/ana', 'second', 'third'].map((key, index) =>
+    buildSaveAction(key, index, 0.4),
+  );
+  expect(getKeysAfter(actions)).toEqual(['users/ana', 'third']);
+});
+
 test('an entry larger than the cap evicts no other', () => {
   expect(
     getKeysAfter([buildSaveAction('small', 1, 0.1), buildSaveAction('oversized', 2, 2)]),

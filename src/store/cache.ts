@@ -14,6 +14,11 @@ export interface CacheEntry {
 
 const initialState: { entries: Record<string, CacheEntry> } = { entries: {} };
 
+/** The profile is never evicted: it is saved first in a session, and no screen opens without it. */
+function getRetentionPriority([key, { updatedAt }]: [string, CacheEntry]): number {
+  return key.startsWith('users/') ? Number.MAX_SAFE_INTEGER : updatedAt;
+}
+
 /** The last server data of listeners and queries. The oldest entries are evicted first. */
 export const cacheSlice = createSlice({
   name: 'cache',
@@ -26,11 +31,11 @@ export const cacheSlice = createSlice({
       const { key, data, updatedAt } = action.payload;
       state.entries[key] = { data, updatedAt, characterCount: JSON.stringify(data).length };
 
-      const newestFirst = Object.entries(state.entries).sort(
-        ([, first], [, second]) => second.updatedAt - first.updatedAt,
+      const entriesByPriority = Object.entries(state.entries).sort(
+        (first, second) => getRetentionPriority(second) - getRetentionPriority(first),
       );
       let remainingCharacters = MAX_CACHE_CHARACTERS;
-      for (const [entryKey, { characterCount }] of newestFirst) {
+      for (const [entryKey, { characterCount }] of entriesByPriority) {
         if (characterCount > remainingCharacters) delete state.entries[entryKey];
         else remainingCharacters -= characterCount;
       }
