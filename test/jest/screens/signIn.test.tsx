@@ -11,7 +11,7 @@ import { getConfiguration, setConfiguration } from '../../../src/services/config
 import { codeRequested } from '../../../src/store/account/signIn';
 import { useAppSelector } from '../../../src/store/hooks';
 import { backend } from '../backend';
-import { renderInApp } from '../render';
+import { renderInApp, TEST_USER } from '../render';
 
 jest.mock('../../../src/services/auth');
 jest.mock('expo-linking', () => ({ openURL: jest.fn(), getLinkingURL: () => null }));
@@ -104,6 +104,12 @@ describe('profile setup', () => {
 
     expect(await screen.findByText(/Escribe los 10 dígitos/)).toBeVisible();
     expect(screen.getAllByText('Este dato es obligatorio.')).toHaveLength(2);
+  });
+
+  it('prefills the phone that received the sign-in code', async () => {
+    backend.documents[`accounts/${TEST_USER.id}`] = { channel: 'sms', address: '+525512345678' };
+    await renderInApp(<ProfileSetupScreen />);
+    expect(screen.getByLabelText('Teléfono')).toHaveDisplayValue('55 1234 5678');
   });
 
   it('offers no upload without a MediaStore', async () => {

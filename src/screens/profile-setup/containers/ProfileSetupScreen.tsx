@@ -2,11 +2,13 @@ import { useEffect } from 'react';
 
 import { CAREGIVER_SETUP_PATH } from '../../../../domain/links';
 import { PARTIES } from '../../../../domain/party';
+import { formatPhone } from '../../../../domain/phone';
 import { ProfileFields } from '../../../components/account/ProfileFields';
 import { RoleChoiceField } from '../../../components/account/RoleChoiceField';
 import { SignOutButton } from '../../../components/account/SignOutButton';
 import { FormSaveButton } from '../../../components/form/SaveButton';
 import { Page } from '../../../components/ui/Page';
+import { useAccount } from '../../../hooks/account/useAccount';
 import { useProfileForm } from '../../../hooks/account/useProfileForm';
 import { useActionMutation } from '../../../hooks/useActionMutation';
 import { accountText } from '../../../i18n/account';
@@ -22,6 +24,12 @@ export function ProfileSetupScreen() {
 
   const { form, showSaveError } = useProfileForm({ name: '', phone: '', photoUrl: null });
   const createProfile = useActionMutation('accounts.createProfile', { onError: showSaveError });
+
+  const account = useAccount().data;
+  const signInPhone = account?.channel === 'sms' ? account.address : null;
+  useEffect(() => {
+    if (signInPhone && !form.getValues('phone')) form.setValue('phone', formatPhone(signInPhone));
+  }, [signInPhone, form]);
 
   // The main navigator reads the path as it replaces this screen, before the cleanup runs.
   useEffect(() => {
