@@ -38,6 +38,8 @@ module.exports = function createExpoConfig({ projectRoot }) {
         // Android 13 hides the tracking service's notification without this.
         'android.permission.POST_NOTIFICATIONS',
       ],
+      // Expo's native template requests it, and the app draws over no other.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       // Keeps cached messages, addresses and the session out of cloud backups.
       allowBackup: false,
     },
