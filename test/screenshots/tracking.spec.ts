@@ -12,6 +12,7 @@ import { MINUTE_MS } from '../../domain/time';
 import { expect, test } from '../e2e/support/fixtures';
 import { goOffline } from '../e2e/support/network';
 import { captureScreen } from './capture';
+import { captureFailedState, captureOfflineState } from './faultStates';
 
 const GEOLOCATION_OPTIONS = {
   permissions: ['geolocation'],
@@ -37,6 +38,8 @@ test('live map and report', async ({ server, openApp }) => {
   const page = await openApp(owner, `/reserva/${bookingId}/mapa`);
   await expect(page.getByText('En vivo', { exact: true })).toBeVisible();
   await captureScreen(page, 'live-map', { isCore: true });
+  await captureOfflineState(page, 'live-map');
+  await captureFailedState(page, 'live-map');
 
   clock.setOffsetMs(25 * MINUTE_MS);
   await page.reload();
@@ -52,9 +55,11 @@ test('live map and report', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Ver reporte' }).click();
   await expect(page.getByText(/tramos punteados/)).toBeVisible();
   await captureScreen(page, 'service-report', { isCore: true });
+  await captureOfflineState(page, 'service-report');
+  await captureFailedState(page, 'service-report');
 });
 
-test('live map empty, offline and failed', async ({ server, openApp }) => {
+test('live map of a stay', async ({ server, openApp }) => {
   const { owner, caregiver, bookingId } = await createService(server, 'boarding', {
     owner: await createOwner(server, {
       dogs: [{ name: 'Maximiliano de Habsburgo' }, { name: 'Carlota' }],
@@ -68,13 +73,16 @@ test('live map empty, offline and failed', async ({ server, openApp }) => {
   const point = { ...ADDRESSES.narvarte, accuracyM: 65, recordedAt: server.context.clock.now() };
   await sendPoints(caregiver.call, bookingId, [point]);
   await expect(page.getByText('En vivo', { exact: true })).toBeVisible();
-  await goOffline(page);
-  await expect(page.getByText('Reconectando')).toBeVisible();
-  await captureScreen(page, 'live-map-offline');
+  await captureScreen(page, 'live-map-stay');
+});
 
-  const strangerPage = await openApp(await createOwner(server), `/reserva/${bookingId}/mapa`);
-  await expect(strangerPage.getByText('Tu cuenta no tiene acceso a esto.')).toBeVisible();
-  await captureScreen(strangerPage, 'live-map-failed');
+test('report with nothing recorded', async ({ server, openApp }) => {
+  const { owner, caregiver, bookingId } = await createService(server, 'walk');
+  server.context.clock.setOffsetMs(55 * MINUTE_MS);
+  await caregiver.call('bookings.end', { bookingId, endedAt: null });
+  const page = await openApp(owner, `/reserva/${bookingId}/reporte`);
+  await expect(page.getByText(/^No se compartieron fotos/)).toBeVisible();
+  await captureScreen(page, 'service-report-empty');
 });
 
 test('active service', async ({ server, openApp }) => {
@@ -82,13 +90,16 @@ test('active service', async ({ server, openApp }) => {
   const page = await openApp(caregiver, `/reserva/${bookingId}/servicio`, GEOLOCATION_OPTIONS);
   await expect(page.getByText(/^Último punto/)).toBeVisible();
   await captureScreen(page, 'active-service', { isCore: true });
+  await captureOfflineState(page, 'active-service');
+  await captureFailedState(page, 'active-service');
+  await expect(page.getByText(/^Último punto/)).toBeVisible();
 
   await goOffline(page);
   await page.getByRole('button', { name: 'Anotar: Agua' }).click();
   await page.getByRole('button', { name: 'Terminar servicio' }).click();
   await page.getByRole('button', { name: 'Sí, terminar' }).click();
   await expect(page.getByText('Terminaste el servicio')).toBeVisible();
-  await captureScreen(page, 'active-service-offline');
+  await captureScreen(page, 'active-service-end-queued');
 });
 
 test('active service before the start and without permission', async ({ server, openApp }) => {

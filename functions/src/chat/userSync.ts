@@ -4,7 +4,7 @@ import type { Thread } from '../../../domain/chat/thread';
 import { findParty } from '../../../domain/party';
 import { toPublicIdentity, type User } from '../../../domain/user';
 import type { ServerContext } from '../core/context';
-import { deleteQueryResults, getCollection, readPages } from '../core/firestore';
+import { deleteQueryResults, getCollection, getDocumentRef, readPages } from '../core/firestore';
 import { eraseBlocks } from './blocks';
 
 function queryThreads(db: Firestore, userId: string): Query<Thread> {
@@ -23,17 +23,19 @@ export async function syncThreadIdentities({ db }: ServerContext, user: User): P
   }
 }
 
+async function deleteThread(db: Firestore, threadId: string): Promise<void> {
+  const messages = getCollection(db, 'messages').where('threadId', '==', threadId);
+  // The thread outlasts its messages, so that a repeat after a crash still finds them.
+  await deleteQueryResults(messages);
+  await getDocumentRef(db, 'threads', threadId).delete();
+  // Rules accepted messages until the thread was gone.
+  await deleteQueryResults(messages);
+}
+
 /** Deletes a user's threads with all their messages, blocks and report excerpts. Safe to repeat. */
 export async function eraseChatData({ db }: ServerContext, userId: string): Promise<void> {
-  for await (const page of readPages(queryThreads(db, userId))) {
-    for (const thread of page) {
-      const messages = getCollection(db, 'messages').where('threadId', '==', thread.id);
-      // The thread outlasts its messages, so that a repeat after a crash still finds them.
-      await deleteQueryResults(messages);
-      await thread.ref.delete();
-      // Rules accepted messages until the thread was gone.
-      await deleteQueryResults(messages);
-    }
+  for await (const threads of readPages(queryThreads(db, userId))) {
+    await Promise.all(threads.map(({ id }) => deleteThread(db, id)));
   }
   await eraseBlocks(db, userId);
   await deleteQueryResults(
