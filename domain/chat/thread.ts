@@ -30,8 +30,6 @@ export interface Thread extends PartyIds {
   participantIds: string[];
   owner: PublicIdentity;
   caregiver: PublicIdentity;
-  /** The day of the first message or booking request. It counts toward that day's limit. */
-  openedOn: Day;
   activity?: ThreadActivity;
   /** True once the caregiver has accepted a booking. */
   hasBooking?: boolean;
@@ -39,6 +37,12 @@ export interface Thread extends PartyIds {
   paidBookingIds?: string[];
   /** Until when a dog may still be in care after the last completed booking. */
   careEndsAt?: Instant;
+}
+
+/** How many threads an owner opened on `day`, by message or by request. Stored under their id. */
+export interface ThreadQuota {
+  day: Day;
+  threadCount: number;
 }
 
 const UUID_PATTERN = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';

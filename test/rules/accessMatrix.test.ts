@@ -90,7 +90,7 @@ const ACCESS_TABLE = {
   signInCodes: { filters: [] },
   signInQuotas: { filters: [] },
   pendingDeletions: { filters: [] },
-  ownerLocks: { filters: [] },
+  threadQuotas: { filters: [] },
 };
 
 function buildQuery(db, collectionName, participantId) {

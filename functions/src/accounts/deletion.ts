@@ -4,7 +4,6 @@ import * as logger from 'firebase-functions/logger';
 
 import { AppError } from '../../../domain/errors';
 import type { DeletionBlocker } from '../../../domain/user';
-import { getOwnerLockRef } from '../bookings/ownerLock';
 import { deleteCaregiverDocuments } from '../caregivers/userSync';
 import { eraseChatData } from '../chat/userSync';
 import type { ServerContext } from '../core/context';
@@ -44,7 +43,6 @@ function tryCloseAccount(context: ServerContext, userId: string): Promise<Deleti
     if (user?.roles.includes('caregiver')) deleteCaregiverDocuments(context, transaction, userId);
     transaction.delete(getDocumentRef(db, 'users', userId));
     transaction.delete(getDocumentRef(db, 'accounts', userId));
-    transaction.delete(getOwnerLockRef(db, userId));
     transaction.set(getPendingDeletions(db).doc(userId), { userId });
     return [];
   });

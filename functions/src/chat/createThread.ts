@@ -2,25 +2,22 @@ import { buildThreadId, type Thread } from '../../../domain/chat/thread';
 import { AppError } from '../../../domain/errors';
 import { LIMITS } from '../../../domain/limits';
 import { toDay } from '../../../domain/time';
-import { acquireOwnerLock } from '../bookings/ownerLock';
 import { loadDocument, saveDocument, type UnitOfWork } from '../bookings/unitOfWork';
-import { getCollection } from '../core/firestore';
 
 type ThreadParties = Pick<Thread, 'ownerId' | 'caregiverId' | 'owner' | 'caregiver'>;
+
+async function consumeThreadQuota(unit: UnitOfWork, ownerId: string): Promise<void> {
+  const day = toDay(unit.now);
+  const quota = await loadDocument(unit, 'threadQuotas', ownerId);
+  const threadCount = quota?.day === day ? quota.threadCount : 0;
+  if (threadCount >= LIMITS.newThreadsPerDay) throw new AppError('tooManyNewThreads');
+  saveDocument(unit, 'threadQuotas', ownerId, { day, threadCount: threadCount + 1 });
+}
 
 /** Creates the pair's thread, or refuses if the owner has reached `LIMITS.newThreadsPerDay`. */
 export async function createThread(unit: UnitOfWork, parties: ThreadParties): Promise<void> {
   const { ownerId, caregiverId, owner, caregiver } = parties;
-  await acquireOwnerLock(unit, ownerId);
-
-  const today = toDay(unit.now);
-  const openedToday = await getCollection(unit.context.db, 'threads')
-    .where('ownerId', '==', ownerId)
-    .where('openedOn', '==', today)
-    .limit(LIMITS.newThreadsPerDay)
-    .count()
-    .get();
-  if (openedToday.data().count >= LIMITS.newThreadsPerDay) throw new AppError('tooManyNewThreads');
+  await consumeThreadQuota(unit, ownerId);
 
   const id = buildThreadId(parties);
   saveDocument(unit, 'threads', id, {
@@ -30,7 +27,6 @@ export async function createThread(unit: UnitOfWork, parties: ThreadParties): Pr
     participantIds: [ownerId, caregiverId],
     owner,
     caregiver,
-    openedOn: today,
   });
 }
 

@@ -37,6 +37,7 @@ export async function eraseChatData({ db }: ServerContext, userId: string): Prom
   for await (const threads of readPages(queryThreads(db, userId))) {
     await Promise.all(threads.map(({ id }) => deleteThread(db, id)));
   }
+  await getDocumentRef(db, 'threadQuotas', userId).delete();
   await eraseBlocks(db, userId);
   await deleteQueryResults(
     getCollection(db, 'chatExcerpts').where('participantIds', 'array-contains', userId),
