@@ -5,12 +5,6 @@ import type { ServerContext } from '../core/context';
 import { readDocument } from '../core/firestore';
 import { loadCaregiver, loadDocument, saveDocument, type UnitOfWork } from './unitOfWork';
 
-export async function readBooking({ db }: ServerContext, bookingId: string): Promise<Booking> {
-  const booking = await readDocument(db, 'bookings', bookingId);
-  if (!booking) throw new AppError('notFound');
-  return booking;
-}
-
 export async function loadBooking(unit: UnitOfWork, bookingId: string): Promise<Booking> {
   const booking = await loadDocument(unit, 'bookings', bookingId);
   if (!booking) throw new AppError('notFound');
@@ -25,11 +19,12 @@ export function requireParty(booking: Booking, userId: string): Party {
 }
 
 export async function readOwnBooking(
-  context: ServerContext,
+  { db }: ServerContext,
   bookingId: string,
   userId: string,
 ): Promise<{ booking: Booking; party: Party }> {
-  const booking = await readBooking(context, bookingId);
+  const booking = await readDocument(db, 'bookings', bookingId);
+  if (!booking) throw new AppError('notFound');
   return { booking, party: requireParty(booking, userId) };
 }
 

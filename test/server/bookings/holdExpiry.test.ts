@@ -1,12 +1,16 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, test } from 'vitest';
 
 import { buildSchedule } from '../../../dev/factories/bookings';
-import { HOUR_MS } from '../../../domain/time';
+import { DAY_MS, HOUR_MS, toDay } from '../../../domain/time';
 import { createScenario, STAY } from '../../support/bookings';
+import { buildSearchInput, listSearchableServices } from '../../support/caregiverSearch';
 import { TEST_START_TIME } from '../../support/server';
 
 const PAYMENT_DEADLINE = TEST_START_TIME + 12 * HOUR_MS;
 const WALK = buildSchedule('walk', STAY.startAt, 2);
+const FULL_DAY = toDay(STAY.startAt + DAY_MS);
 
 /** A caregiver with room for one dog, who has accepted one of two requests for `schedule`. */
 async function createFullScenario(schedule = STAY) {
@@ -45,6 +49,48 @@ describe.each([STAY, WALK])('before any sweep, an unpaid $service', (schedule) =
     await caregiver.call('bookings.accept', { bookingId: waitingId });
 
     expect(await readStatus(waitingId)).toBe('accepted');
+  });
+
+  test('hides its caregiver from a cached search index only until the deadline', async () => {
+    const scenario = await createFullScenario(schedule);
+    expect(await listSearchableServices(scenario)).not.toContain(schedule.service);
+
+    scenario.clock.setTime(PAYMENT_DEADLINE);
+
+    expect(await listSearchableServices(scenario)).toContain(schedule.service);
+  });
+});
+
+describe('an expired hold that is still stored', () => {
+  async function createExpiredScenario() {
+    const scenario = await createFullScenario();
+    scenario.clock.setTime(PAYMENT_DEADLINE);
+    return scenario;
+  }
+
+  test('does not count in a comparison', async () => {
+    const { owner, caregiver } = await createExpiredScenario();
+    const input = { ...buildSearchInput(STAY), caregiverIds: [caregiver.id, randomUUID()] };
+
+    const [{ match }] = await owner.call('search.compareCaregivers', input);
+
+    expect(match.error).toBeNull();
+  });
+
+  test('does not close a day of the public calendar', async () => {
+    const { owner, caregiver } = await createExpiredScenario();
+
+    const profile = await owner.call('caregivers.getPublicProfile', { caregiverId: caregiver.id });
+
+    expect(profile.openStayDays).toContain(FULL_DAY);
+  });
+
+  test('does not keep the caregiver from closing one of its days', async () => {
+    const { caregiver } = await createExpiredScenario();
+
+    await expect(
+      caregiver.call('caregivers.markDays', { days: [FULL_DAY], available: false }),
+    ).resolves.toBeUndefined();
   });
 });
 
