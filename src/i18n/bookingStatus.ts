@@ -1,4 +1,5 @@
 import type { BookingStatus } from '../../domain/booking';
+import type { ErrorCode } from '../../domain/errors';
 import type { PublicIdentity } from '../../domain/party';
 
 /** `Mariana O.` gives `Mariana`, which reads better inside a sentence. */
@@ -54,4 +55,13 @@ export const responseText = {
     'No puedo darle ese cuidado',
   ],
   confirmDecline: 'Rechazar solicitud',
+};
+
+/** For the caregiver. The general text of these errors addresses an owner. */
+export const acceptanceErrorText: Partial<Record<ErrorCode, string>> = {
+  serviceNotOffered: 'Tienes este servicio desactivado. Revísalo en tus servicios.',
+  tooManyDogs: 'Son más perros de los que recibes por reserva. Cámbialo en tus servicios.',
+  outsideWalkAreas: 'Este paseo queda fuera de tus zonas. Agrega la zona para poder aceptar.',
+  datesUnavailable: 'Abre esas fechas en tu calendario para poder aceptar.',
+  noCapacity: 'Ya no tienes lugar en ese horario.',
 };

@@ -22,7 +22,8 @@ export function findDogCountPrompt(dogCount: number, maxDogs: number): string | 
 
 export function DogPicker({ selectedDogs, onChange }: DogPickerProps) {
   const navigation = useNavigation();
-  const ownerDogs = useDogs();
+  // Without `updatedAt`, an offline form shows no data age between two of its fields.
+  const ownerDogs = { ...useDogs(), updatedAt: null };
   const selectedIds = selectedDogs.map((dog) => dog.id);
 
   function toggleDog(dogId: string) {

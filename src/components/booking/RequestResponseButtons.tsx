@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Booking } from '../../../domain/booking';
+import { getErrorCode } from '../../../domain/errors';
 import { useActionMutation } from '../../hooks/useActionMutation';
 import { useToast } from '../../hooks/useToast';
-import { getFirstName, responseText } from '../../i18n/bookingStatus';
+import { acceptanceErrorText, getFirstName, responseText } from '../../i18n/bookingStatus';
+import { describeError } from '../../i18n/errors';
 import { ReasonSheet } from '../form/ReasonSheet';
 import { Button } from '../ui/Button';
 
@@ -43,6 +45,10 @@ export function RequestResponseButtons({ booking }: { booking: Booking }) {
   const [isDeclining, setIsDeclining] = useState(false);
   const acceptance = useActionMutation('bookings.accept', {
     onSuccess: () => showToast({ text: responseText.accepted(getFirstName(booking.owner)) }),
+    onError(error) {
+      const text = acceptanceErrorText[getErrorCode(error)] ?? describeError(error);
+      showToast({ text, tone: 'danger' });
+    },
   });
 
   return (

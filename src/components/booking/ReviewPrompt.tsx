@@ -39,6 +39,7 @@ export function ReviewPrompt({ booking }: { booking: Booking }) {
             control={form.control}
             name="comment"
             label={commonText.optional(reviewText.comment)}
+            hint={reviewText.commentHint}
           />
           <Button
             label={reviewText.submit}

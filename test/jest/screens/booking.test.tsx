@@ -81,6 +81,26 @@ describe('BookingScreen', () => {
     );
   });
 
+  test('shows a refund with a minus sign', async () => {
+    const transaction = { amountCents: 880_00, providerRef: null, createdAt: Date.now() };
+    const refund = { ...transaction, id: 'refund', status: 'settled', amountCents: 440_00 };
+    backend.queries.payments = [{ ...transaction, id: 'payment', refunds: [refund] }];
+
+    await renderScreen(BookingScreen, { status: 'paid' });
+
+    expect(await screen.findByText('−$440.00')).toBeOnTheScreen();
+  });
+
+  test('tells a caregiver what to change after a refused acceptance', async () => {
+    backend.actions['bookings.accept'] = () => Promise.reject(new AppError('outsideWalkAreas'));
+    await renderScreen(BookingScreen, { status: 'requested' }, { user: TEST_CAREGIVER_USER });
+
+    await pressControl('Aceptar');
+
+    expect(await screen.findByText(/fuera de tus zonas/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByLabelText('Aceptar')).toBeEnabled());
+  });
+
   test('a caregiver declines with a reason', async () => {
     const decline = jest.fn();
     backend.actions['bookings.decline'] = decline;

@@ -74,7 +74,7 @@ describe('BookingSummaryScreen', () => {
   });
 
   test('warns that a booking within 24 hours is not refundable', async () => {
-    await renderWithDraft(summary, buildBooking({ startAt: Date.now() + 5 * HOUR_MS, toDay }));
+    await renderWithDraft(summary, buildBooking({ startAt: Date.now() + 5 * HOUR_MS }));
     expect(await screen.findByText('Esta reserva no es reembolsable')).toBeOnTheScreen();
   });
 
@@ -82,6 +82,17 @@ describe('BookingSummaryScreen', () => {
     backend.queries.dogs = [{ ...TEST_DOG, medication: 'Apoquel' }];
     await renderInApp(summary);
     expect(await screen.findByText('Platiquen antes de reservar')).toBeOnTheScreen();
+  });
+
+  test("reloads the caregiver's calendar to change refused dates", async () => {
+    const getPublicProfile = jest.fn(() => caregiver);
+    backend.actions['caregivers.getPublicProfile'] = getPublicProfile;
+    backend.actions['bookings.getQuote'] = () => Promise.reject(new AppError('datesUnavailable'));
+    await renderWithDraft(summary);
+
+    await pressButton('Cambiar solicitud');
+
+    await waitFor(() => expect(getPublicProfile).toHaveBeenCalledTimes(2));
   });
 
   test('a double tap sends one bookingId', async () => {

@@ -39,7 +39,7 @@ export function ConfirmationPanel({
       )}
       {quote && (
         <View accessible className="flex-row items-center gap-3">
-          <AppText variant="detail" color="secondary" className="flex-1">
+          <AppText variant="detail" color="secondary" numberOfLines={3} className="flex-1">
             {summaryText.noChargeYet(getFirstName(quote.caregiver))}
           </AppText>
           <AppText variant="heading">{formatMoneyTotal(quote.totalCents)}</AppText>

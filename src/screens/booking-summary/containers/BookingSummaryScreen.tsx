@@ -20,7 +20,12 @@ export function BookingSummaryScreen({ route }: StaticScreenProps<{ caregiverId:
   const { request, quote } = useDraftQuote(caregiverId);
   const now = useServerTime();
   const [isEditingDraft, setIsEditingDraft] = useState(false);
-  const editDraft = () => setIsEditingDraft(true);
+
+  function editDraft() {
+    // After a refusal, the loaded calendar may still show the refused days as open.
+    caregiver.retry();
+    setIsEditingDraft(true);
+  }
 
   if (!caregiver.data) {
     return (

@@ -21,6 +21,7 @@ export function ChargeLines({ payment }: { payment: Payment }) {
       {payment.refunds.map((refund) => (
         <AmountRow
           key={refund.id}
+          isDeduction
           label={refund.status === 'owed' ? receiptText.refundOwed : receiptText.refund}
           detail={describeTransaction(refund)}
           amountCents={refund.amountCents}

@@ -26,7 +26,7 @@ export function RefundCard({ booking, party, refund }: RefundCardProps) {
         amountCents={booking.totalCents}
       />
       {booking.refundedCents > 0 && (
-        <AmountRow label={text.alreadyRefunded} amountCents={booking.refundedCents} />
+        <AmountRow isDeduction label={text.alreadyRefunded} amountCents={booking.refundedCents} />
       )}
       <TotalRow
         label={isOwner ? text.refund : text.ownerRefund(ownerName)}

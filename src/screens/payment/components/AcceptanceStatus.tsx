@@ -29,8 +29,8 @@ export function AcceptanceStatus({
   const isAccepted = booking.status === 'accepted';
   return (
     <>
-      <View aria-live="polite" className="items-center gap-2">
-        <View className="h-16 w-16 items-center justify-center rounded-full bg-brand-tint">
+      <View aria-live="polite" className="gap-2">
+        <View className="h-16 w-16 items-center justify-center self-center rounded-full bg-brand-tint">
           <Icon name={isAccepted ? 'checkmark-circle' : 'paper-plane'} size={32} color="brand" />
         </View>
         <AppText role="heading" aria-level={2} variant="title" className="text-center">

@@ -3,12 +3,13 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { UNPAID_STATUSES } from '../../../../domain/booking';
 import { getEffectiveStatus } from '../../../../domain/transitions';
-import { BookingLoader, type BookingViewProps } from '../../../components/booking/BookingLoader';
+import { BookingLoader, type BookingPageProps } from '../../../components/booking/BookingLoader';
 import { BookingMessagePage } from '../../../components/booking/BookingMessagePage';
 import { describeGuidance } from '../../../components/booking/describeGuidance';
 import { QuoteTerms } from '../../../components/booking/QuoteTerms';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
+import { DataAgeLabel } from '../../../components/ui/ResourceView';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { useBookingNavigation } from '../../../hooks/booking/useBookingNavigation';
 import { useOpenThread } from '../../../hooks/chat/useOpenThread';
@@ -16,7 +17,7 @@ import { paymentText } from '../../../i18n/bookingPrice';
 import { AcceptanceStatus } from '../components/AcceptanceStatus';
 import { PaymentFooter } from './PaymentFooter';
 
-function PaymentPage({ booking, party, now }: BookingViewProps) {
+function PaymentPage({ booking, party, now, staleSince }: BookingPageProps) {
   const { exitToBooking } = useBookingNavigation();
   const openThread = useOpenThread();
   const isFocused = useIsFocused();
@@ -51,6 +52,7 @@ function PaymentPage({ booking, party, now }: BookingViewProps) {
 
   return (
     <Page title={paymentText.title} footer={<PaymentFooter booking={booking} />}>
+      {staleSince !== null && <DataAgeLabel updatedAt={staleSince} />}
       <AcceptanceStatus
         booking={booking}
         now={now}

@@ -69,8 +69,10 @@ function ReviewPage(view: BookingViewProps) {
         />
       }
     >
-      <View className="items-center gap-2">
-        <UserThumbnail url={counterpart.photoUrl} size={88} />
+      <View className="gap-2">
+        <View className="items-center">
+          <UserThumbnail url={counterpart.photoUrl} size={88} />
+        </View>
         <AppText role="heading" aria-level={2} variant="title" className="text-center">
           {reviewText.question(getFirstName(counterpart))}
         </AppText>
