@@ -49,3 +49,12 @@ test('a day tapped with no connection goes back to its saved mark', async ({ ser
   await expect(page.getByText('Necesitas conexión a internet para esto.')).toBeVisible();
   await expect(dayButton).toHaveAccessibleName(/Disponible$/);
 });
+
+test('a day is a 44 px touch target on a 320 px screen', async ({ server, openApp }) => {
+  const viewport = { width: 320, height: 568 };
+  const page = await openApp(await createCaregiver(server), '/calendario', { viewport });
+
+  const { width, height } = await getDayButton(page, toDay(Date.now())).boundingBox();
+
+  expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+});
