@@ -41,7 +41,9 @@ export function CaregiverRow({ name, detail, photoUrl, chip, onPress }: Caregive
     >
       <UserThumbnail url={photoUrl} size={56} />
       <View className="flex-1 gap-1">
-        <AppText variant="bodyStrong">{name}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {name}
+        </AppText>
         <AppText variant="small" color="secondary">
           {detail}
         </AppText>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../ui/AppText';
 import { DAY_VARIANTS, type DayAppearance } from '../ui/CalendarDayCell';
 
-const SAMPLE_DAY_NUMBER = 8;
+const SAMPLE_DAY_NUMBER = 15;
 
 /** Hidden from screen readers, because each day's label already includes its description. */
 export function CalendarLegend({ appearances }: { appearances: DayAppearance[] }) {

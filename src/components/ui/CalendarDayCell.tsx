@@ -48,7 +48,13 @@ export function CalendarDayCell({ day, isToday, appearance, onPress }: CalendarD
         {Number(day.slice(8))}
       </AppText>
       {Boolean(caption) && (
-        <AppText variant="detail" color={color} numberOfLines={1} className="-mt-1">
+        <AppText
+          variant="detail"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="-mt-1"
+        >
           {caption}
         </AppText>
       )}

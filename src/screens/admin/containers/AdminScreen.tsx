@@ -14,7 +14,6 @@ import {
   createIncidentsQuery,
   createPendingVerificationsQuery,
 } from '../../../services/admin';
-import { PillScroller } from '../components/PillScroller';
 import { AuditLog } from './AuditLog';
 import { BookingDirectory } from './BookingDirectory';
 import { CaregiverDirectory } from './CaregiverDirectory';
@@ -56,24 +55,22 @@ export function AdminScreen({ route }: StaticScreenProps<{ section?: AdminSectio
   return (
     <Page wide title={commonText.tabs.Admin} subtitle={adminText.sections[currentSection]}>
       <View className={isWide ? 'flex-row gap-8' : 'gap-4'}>
-        <PillScroller>
-          <View
-            role="radiogroup"
-            aria-label={adminText.sectionsLabel}
-            className={isWide ? 'w-48 gap-2' : 'flex-row gap-2'}
-          >
-            {SECTIONS.map((section) => (
-              <Pill
-                key={section}
-                role="radio"
-                icon={SECTION_DETAILS[section].icon}
-                label={labels[section]}
-                isSelected={section === currentSection}
-                onPress={() => navigation.dispatch(CommonActions.setParams({ section }))}
-              />
-            ))}
-          </View>
-        </PillScroller>
+        <View
+          role="radiogroup"
+          aria-label={adminText.sectionsLabel}
+          className={isWide ? 'w-48 gap-2' : 'flex-row flex-wrap gap-2'}
+        >
+          {SECTIONS.map((section) => (
+            <Pill
+              key={section}
+              role="radio"
+              icon={isWide ? SECTION_DETAILS[section].icon : undefined}
+              label={labels[section]}
+              isSelected={section === currentSection}
+              onPress={() => navigation.dispatch(CommonActions.setParams({ section }))}
+            />
+          ))}
+        </View>
         <View className={isWide ? 'flex-1 gap-4' : 'gap-4'}>
           <Content />
         </View>

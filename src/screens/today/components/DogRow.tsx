@@ -29,8 +29,10 @@ export function DogRow({ booking, headline, onPress }: DogRowProps) {
         <AppText variant="smallStrong" color="brand">
           {headline}
         </AppText>
-        <AppText variant="bodyStrong">{dogNames}</AppText>
-        <AppText variant="small" color="secondary">
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {dogNames}
+        </AppText>
+        <AppText variant="small" color="secondary" numberOfLines={2}>
           {detail}
         </AppText>
       </View>

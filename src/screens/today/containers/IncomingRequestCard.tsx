@@ -29,7 +29,7 @@ export function IncomingRequestCard({ booking, now }: { booking: Booking; now: I
   return (
     <Card className="gap-3">
       <View className="-my-2 flex-row flex-wrap items-center justify-between">
-        <View>
+        <View className="min-h-11 justify-center">
           <Chip tone="warning" icon="hourglass" label={text.timeLeft(timeLeftMs)} />
         </View>
         <Button
@@ -43,7 +43,9 @@ export function IncomingRequestCard({ booking, now }: { booking: Booking; now: I
       <View className="flex-row items-center gap-3">
         <UserThumbnail url={owner.photoUrl} />
         <View className="flex-1">
-          <AppText variant="bodyStrong">{owner.displayName}</AppText>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {owner.displayName}
+          </AppText>
           <RatingLabel rating={booking.ownerRating} />
         </View>
         <IconButton

@@ -11,11 +11,11 @@ const text = todayText.figures;
 
 function Figure({ label, value = '—' }: { label: string; value?: string | number }) {
   return (
-    <View accessible className="flex-auto rounded-2xl bg-header-control px-3 py-2">
-      <AppText variant="heading" color="on-header" numberOfLines={1} adjustsFontSizeToFit>
+    <View accessible className="grow rounded-2xl bg-header-control px-3 py-2">
+      <AppText variant="heading" color="on-header">
         {value}
       </AppText>
-      <AppText variant="detail" color="on-header" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="detail" color="on-header">
         {label}
       </AppText>
     </View>
@@ -25,7 +25,7 @@ function Figure({ label, value = '—' }: { label: string; value?: string | numb
 export function MonthFigures({ rating, today }: { rating: Rating; today: Day }) {
   const { data: month } = useActionQuery('bookings.getMonthEarnings', {}, { persist: true });
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Figure label={text.earnings(today)} value={month && formatMoneyShort(month.earningsCents)} />
       <Figure label={text.bookings(month?.bookingCount)} value={month?.bookingCount} />
       <Figure
