@@ -13,6 +13,7 @@ import {
   moveHome,
   rejectVerification,
   submitVerification,
+  withdrawHome,
 } from './verification';
 
 const NOW = SUBMITTED_AT + 1000;
@@ -106,6 +107,30 @@ describe('after an approval', () => {
       verification: { homeFacts: null },
     });
     expect(moveHome(walker, 'Uxmal 350', NOW).verification.status).toBe('approved');
+  });
+});
+
+describe('withdrawing a home', () => {
+  test('clears the rejection of a caregiver whose identity is approved', () => {
+    const moved = moveHome(buildCaregiverDocuments('approved'), 'Uxmal 350', NOW);
+    const rejected = rejectVerification(moved, NOW, 'Hay una jaula.');
+
+    expect(withdrawHome(rejected, NOW).verification).toMatchObject({
+      status: 'approved',
+      rejectReason: null,
+    });
+  });
+
+  test('does not approve a rejected identity', () => {
+    const { profile, verification } = withdrawHome(buildCaregiverDocuments('rejected'), NOW);
+
+    expect([profile.verification, verification.status]).toEqual(['rejected', 'rejected']);
+  });
+
+  test('is refused once the home is approved', () => {
+    expect(() => withdrawHome(buildCaregiverDocuments('approved'), NOW)).toThrow(
+      'homeAlreadyApproved',
+    );
   });
 });
 

@@ -124,6 +124,19 @@ export function moveHome(
   return editVerification(paused, { previousHome }, now);
 }
 
+/** Removes an unapproved home and switches stays off, so that the identity is reviewed alone. */
+export function withdrawHome(
+  { profile, verification }: VerificationState,
+  now: Instant,
+): VerificationState {
+  if (profile.home) throw new AppError('homeAlreadyApproved');
+  return editVerification(
+    { profile: { ...profile, offersBoarding: false, offersDaycare: false }, verification },
+    { homeFacts: null, homePhotoUrls: [], pledgedAt: null },
+    now,
+  );
+}
+
 export function canSubmitVerification(state: VerificationState): boolean {
   const { verification } = state;
   return (

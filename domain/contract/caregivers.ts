@@ -28,6 +28,7 @@ export type CaregiverErrorCode =
   | 'addressLocked'
   | 'identityLocked'
   | 'identityPhotosMissing'
+  | 'homeAlreadyApproved'
   | 'submissionChanged'
   | 'submissionDecided'
   | 'selfDecision'
@@ -104,6 +105,7 @@ export const caregiverActions = {
   'caregivers.saveBio': { access: 'caregiver', input: bioSchema, output: z.void() },
   'caregivers.saveIdentity': { access: 'caregiver', input: identitySchema, output: z.void() },
   'caregivers.saveHome': { access: 'caregiver', input: homeSchema, output: z.void() },
+  'caregivers.withdrawHome': { access: 'caregiver', input: z.object({}), output: z.void() },
   'caregivers.signPledge': { access: 'caregiver', input: z.object({}), output: z.void() },
   'caregivers.submitVerification': { access: 'caregiver', input: z.object({}), output: z.void() },
   'caregivers.saveServices': { access: 'caregiver', input: servicesSchema, output: z.void() },

@@ -24,6 +24,13 @@ export const setupText = {
   resubmit: 'Enviar de nuevo',
   submitted: 'Recibimos tu solicitud',
   keepApprovedHome: 'Conservar mi hogar aprobado',
+  withdrawHome: 'Seguir solo con paseos',
+  withdrawHomeConfirmation: {
+    title: '¿Seguir solo con paseos?',
+    message:
+      'Quitaremos tu hogar de la solicitud y desactivaremos hospedaje y guardería. Podrás agregarlo de nuevo después.',
+    confirmLabel: 'Quitar mi hogar',
+  },
   saved: 'Cambios guardados',
   editDetails: 'Editar mis datos',
   preview: {
@@ -56,8 +63,9 @@ export const setupStatusText = {
   pendingTitle: 'Solicitud en revisión',
   pendingText: 'Te avisaremos en cuanto tengamos respuesta.',
   pendingChangesText: 'Mientras revisamos tus cambios, los dueños ven tu hogar ya aprobado.',
+  pendingMoveText: 'Si te mudaste, pon las fotos y los datos de tu nueva casa en Mi hogar.',
   rejectedTitle: 'No pudimos aprobar tu solicitud',
-  rejectedHomeTitle: 'No pudimos aprobar los cambios de tu hogar',
+  rejectedHomeTitle: 'No pudimos aprobar los datos de tu hogar',
 };
 
 export const aboutStepText = {

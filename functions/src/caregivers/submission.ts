@@ -6,6 +6,7 @@ import {
   editVerification,
   isIdentityApproved,
   submitVerification,
+  withdrawHome,
   type VerificationEdit,
   type VerificationState,
 } from '../../../domain/verification';
@@ -50,6 +51,9 @@ export const saveHome: Handler<'caregivers.saveHome'> = async (context, home, ca
     applyEdit(state, { homeFacts: home.facts, homePhotoUrls: home.photoUrls }, now),
   );
 };
+
+export const withdrawDraftHome: Handler<'caregivers.withdrawHome'> = (context, _input, caller) =>
+  runTransition(context, caller.id, withdrawHome);
 
 export const signPledge: Handler<'caregivers.signPledge'> = (context, _input, caller) =>
   runTransition(context, caller.id, (state, now) =>

@@ -23,9 +23,14 @@ const LEVEL_ICONS = {
   visible: { name: 'shield-checkmark', color: 'brand' },
 } as const;
 
+function describePendingSubmission({ profile, verification }: VerificationState): string {
+  if (verification.previousHome) return text.pendingMoveText;
+  return profile.home ? text.pendingChangesText : text.pendingText;
+}
+
 function SubmissionNotice({ profile, verification }: VerificationState) {
   if (verification.status === 'pending') {
-    const detail = profile.home ? text.pendingChangesText : text.pendingText;
+    const detail = describePendingSubmission({ profile, verification });
     return <Notice tone="warning" icon="hourglass" title={text.pendingTitle} text={detail} />;
   }
   if (verification.rejectReason === null) return null;

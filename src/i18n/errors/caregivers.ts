@@ -7,6 +7,7 @@ export const caregiverErrors: ErrorMessages<CaregiverErrorCode> = {
   addressLocked: 'No puedes cambiar tu dirección mientras tengas reservas abiertas en tu casa.',
   identityLocked: 'Tu identidad ya fue verificada. Para cambiarla, escribe a soporte.',
   identityPhotosMissing: 'Agrega tu identificación y tu selfie antes de enviar.',
+  homeAlreadyApproved: 'Tu hogar ya está aprobado. Elige qué ofreces en Servicios y tarifas.',
   submissionChanged: 'La solicitud cambió mientras la revisabas. Revísala de nuevo.',
   submissionDecided: 'Alguien más ya resolvió esta solicitud.',
   selfDecision: 'Esto te involucra, así que debe decidirlo otra persona del equipo.',

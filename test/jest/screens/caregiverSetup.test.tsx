@@ -37,6 +37,26 @@ describe('the checklist', () => {
     expect(await screen.findByText('La foto está borrosa.')).toBeTruthy();
     expect(screen.getByRole('button', { name: 'Enviar de nuevo' })).toBeTruthy();
   });
+
+  test('withdraws a rejected home after a confirmation', async () => {
+    const withdrawHome = jest.fn(() => new Promise(() => {}));
+    backend.actions['caregivers.withdrawHome'] = withdrawHome;
+    await renderSetup(<CaregiverSetupScreen />, 'rejected');
+
+    fireEvent.press(await screen.findByText('Seguir solo con paseos'));
+    fireEvent.press(await screen.findByText('Quitar mi hogar'));
+
+    await waitFor(() => expect(withdrawHome).toHaveBeenCalled());
+  });
+
+  test('asks for new photos after a change of address', async () => {
+    await renderSetup(<CaregiverSetupScreen />, 'approved', {
+      profile: { home: null },
+      verification: { status: 'pending', previousHome: { address: 'Uxmal 350', photoUrls: [] } },
+    });
+
+    expect(await screen.findByText(/^Si te mudaste/)).toBeTruthy();
+  });
 });
 
 test('a bio that fails to save stays in its field', async () => {

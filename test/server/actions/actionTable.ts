@@ -63,6 +63,7 @@ export function buildActionTable({ caregiver, booking, threadId, incidentId }, c
       ANY_CAREGIVER,
       { facts: HOME_FACTS, photoUrls: ['photos', 'photos', 'photos'].map(buildUrl) },
     ],
+    'caregivers.withdrawHome': [ANY_CAREGIVER, {}],
     'caregivers.signPledge': [ANY_CAREGIVER, {}],
     'caregivers.submitVerification': [ANY_CAREGIVER, {}],
     'caregivers.saveServices': [ANY_CAREGIVER, DEFAULT_SERVICES],

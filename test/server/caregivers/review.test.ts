@@ -107,6 +107,17 @@ test('a rejected caregiver can fix the submission and be approved', async () => 
   expect(await listSearchableServices(scenario)).toEqual(SERVICES);
 });
 
+test('a caregiver whose home is rejected can withdraw it and be approved for walks', async () => {
+  const scenario = await createReviewScenario('rejected');
+
+  await scenario.caregiver.call('caregivers.withdrawHome', {});
+  await scenario.caregiver.call('caregivers.submitVerification', {});
+  await decideVerification(scenario.server, scenario.operator, scenario.caregiver.id, 'approved');
+
+  expect(await listSearchableServices(scenario)).toEqual(['walk']);
+  expect((await scenario.readDocument('caregiverProfiles', scenario.caregiver.id)).home).toBeNull();
+});
+
 test('new home photos are public only after their approval', async () => {
   const { server, owner, caregiver, operator, stored, addHomePhoto } =
     await createReviewScenario('approved');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useState } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 
 import { getBookedDays, getNextDayMark } from '../../../../domain/availability';
 import { isWalkerOnly, type Caregiver } from '../../../../domain/caregiver';
@@ -24,7 +24,12 @@ import { useDayMarks } from './useDayMarks';
 
 const title = commonText.tabs.Calendar;
 
-function AvailabilityEditor({ caregiver }: { caregiver: Caregiver }) {
+interface AvailabilityEditorProps {
+  caregiver: Caregiver;
+  dataAgeLabel: ReactNode;
+}
+
+function AvailabilityEditor({ caregiver, dataAgeLabel }: AvailabilityEditorProps) {
   const { profile, availability } = caregiver;
   const navigation = useNavigation();
   const isSetupStep = !useContext(IsTabScreenContext);
@@ -65,6 +70,7 @@ function AvailabilityEditor({ caregiver }: { caregiver: Caregiver }) {
         )
       }
     >
+      {dataAgeLabel}
       <SelectionControls selection={selection} onChange={setSelection} />
       <AvailabilityCalendar
         caregiver={caregiver}
@@ -102,7 +108,9 @@ function AvailabilityEditor({ caregiver }: { caregiver: Caregiver }) {
 export function AvailabilityScreen() {
   return (
     <OwnCaregiverLoader title={title}>
-      {(documents) => <AvailabilityEditor caregiver={documents} />}
+      {(documents, dataAgeLabel) => (
+        <AvailabilityEditor caregiver={documents} dataAgeLabel={dataAgeLabel} />
+      )}
     </OwnCaregiverLoader>
   );
 }

@@ -1,9 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { buildChecklist, type SetupStep } from '../../../../domain/onboarding';
 import { toDay } from '../../../../domain/time';
-import { canSubmitVerification, type CaregiverDocuments } from '../../../../domain/verification';
+import {
+  canSubmitVerification,
+  getDraftHome,
+  type CaregiverDocuments,
+} from '../../../../domain/verification';
 import { OwnCaregiverLoader } from '../../../components/caregiver/OwnCaregiverLoader';
 import { SetupStatusCard } from '../../../components/caregiver/SetupStatusCard';
 import { Button } from '../../../components/ui/Button';
@@ -14,6 +19,7 @@ import { useServerTime } from '../../../hooks/useServerTime';
 import { useToast } from '../../../hooks/useToast';
 import { setupText as text } from '../../../i18n/caregiverSetup';
 import { ChecklistRow } from '../components/ChecklistRow';
+import { WithdrawHomeButton } from './WithdrawHomeButton';
 
 const STEP_ROUTES = {
   about: 'SetupAbout',
@@ -24,7 +30,12 @@ const STEP_ROUTES = {
   calendar: 'SetupCalendar',
 } as const satisfies Record<SetupStep, string>;
 
-function Checklist({ documents }: { documents: CaregiverDocuments }) {
+interface ChecklistProps {
+  documents: CaregiverDocuments;
+  dataAgeLabel: ReactNode;
+}
+
+function Checklist({ documents, dataAgeLabel }: ChecklistProps) {
   const navigation = useNavigation();
   const { showToast } = useToast();
   const today = toDay(useServerTime());
@@ -37,7 +48,9 @@ function Checklist({ documents }: { documents: CaregiverDocuments }) {
   const nextItem = checklist.find(({ status }) => status === 'incomplete');
   const canSubmit = canSubmitVerification(documents);
   const isRejected = documents.verification.status === 'rejected';
-  const approvedHome = documents.profile.home;
+  const { home: approvedHome, offersWalks } = documents.profile;
+  const canWithdrawHome =
+    isRejected && !approvedHome && getDraftHome(documents.verification) !== null;
 
   function openStep(step: SetupStep): void {
     navigation.navigate(STEP_ROUTES[step]);
@@ -60,6 +73,7 @@ function Checklist({ documents }: { documents: CaregiverDocuments }) {
 
   return (
     <Page title={text.title} footer={(nextItem || canSubmit) && footer}>
+      {dataAgeLabel}
       <SetupStatusCard documents={documents} today={today}>
         {isRejected && approvedHome && (
           <Button
@@ -82,6 +96,7 @@ function Checklist({ documents }: { documents: CaregiverDocuments }) {
         subtitle={text.preview.summary}
         onPress={() => navigation.navigate('SetupPreview')}
       />
+      {canWithdrawHome && <WithdrawHomeButton offersWalks={offersWalks} />}
     </Page>
   );
 }
@@ -89,7 +104,7 @@ function Checklist({ documents }: { documents: CaregiverDocuments }) {
 export function CaregiverSetupScreen() {
   return (
     <OwnCaregiverLoader title={text.title}>
-      {(documents) => <Checklist documents={documents} />}
+      {(documents, dataAgeLabel) => <Checklist documents={documents} dataAgeLabel={dataAgeLabel} />}
     </OwnCaregiverLoader>
   );
 }
