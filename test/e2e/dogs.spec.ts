@@ -63,6 +63,14 @@ test("the browser's Back asks before it discards a typed dog", async ({ openApp,
   await expect(page).toHaveURL(/\/perros\/nuevo$/);
 });
 
+test('Space selects a focused radio card', async ({ openApp, server }) => {
+  const page = await openApp(await createOwner(server), '/perros/nuevo');
+  const sizeCard = page.getByRole('radio', { name: 'Grande' });
+
+  await sizeCard.press('Space');
+  await expect(sizeCard).toBeChecked();
+});
+
 test('removing a dog archives it', async ({ openApp, server }) => {
   const owner = await createOwner(server);
   const page = await openApp(owner, '/perros');

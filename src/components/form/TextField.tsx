@@ -11,7 +11,9 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 /** Sets no `maxLength`, which would cut pasted text silently. The schema reports the limit. */
 export function TextField({ label, hint, error, className = '', ...inputProps }: TextFieldProps) {
   const palette = usePalette();
-  const borderClasses = error ? 'border-danger' : 'border-field-border focus:border-brand';
+  const borderClasses = error
+    ? 'border-danger web:outline-danger'
+    : 'border-field-border focus:border-brand web:outline-brand';
   const heightClass = inputProps.multiline ? 'min-h-24' : 'min-h-12';
 
   return (

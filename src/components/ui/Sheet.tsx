@@ -81,12 +81,18 @@ export function Sheet({
               onResponderRelease={handleBackdropPress}
             />
             <View
-              className={`w-full max-w-column self-center rounded-t-3xl bg-page ${isFullHeight ? 'flex-1' : 'shrink'}`}
+              className={`w-full max-w-column self-center rounded-t-3xl border-t border-border bg-page ${isFullHeight ? 'flex-1' : 'shrink'}`}
               style={{ paddingBottom: insets.bottom }}
               onAccessibilityEscape={requestClose}
             >
               <View className="flex-row items-center gap-3 pl-5 pr-3 pt-3">
-                <AppText role="heading" aria-level={2} variant="heading" className="flex-1">
+                <AppText
+                  role="heading"
+                  aria-level={2}
+                  variant="heading"
+                  numberOfLines={3}
+                  className="flex-1"
+                >
                   {title}
                 </AppText>
                 <IconButton icon="close" label={commonText.close} onPress={requestClose} />

@@ -4,24 +4,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastContext, type ToastControls, type ToastMessage } from '../../hooks/useToast';
 import { describeError } from '../../i18n/errors';
-import type { ColorToken } from '../../theme/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 // Clears the title bar, so that a toast never covers the back button.
-const TOP_OFFSET = 62;
+const TOP_OFFSET = 80;
+
+const INVERSE_SURFACE = { className: 'bg-primary', color: 'page' } as const;
+const DANGER_SURFACE = { className: 'bg-danger', color: 'on-danger' } as const;
 
 const APPEARANCES = {
-  success: { icon: 'checkmark-circle', color: 'brand', durationMs: 3000 },
-  danger: { icon: 'alert-circle', color: 'danger', durationMs: 7000 },
-  message: { icon: 'chatbubble-ellipses', color: 'brand', durationMs: 6000 },
-} satisfies Record<string, { icon: IconName; color: ColorToken; durationMs: number }>;
+  success: { ...INVERSE_SURFACE, icon: 'checkmark-circle', durationMs: 3000 },
+  danger: { ...DANGER_SURFACE, icon: 'alert-circle', durationMs: 7000 },
+  message: { ...INVERSE_SURFACE, icon: 'chatbubble-ellipses', durationMs: 6000 },
+} as const;
 
 export function ToastHost({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastMessage | null>(null);
-  const { icon, color, durationMs } = APPEARANCES[toast?.tone ?? 'success'];
+  const { className, color, icon, durationMs } = APPEARANCES[toast?.tone ?? 'success'];
 
   const controls = useMemo<ToastControls>(
     () => ({
@@ -54,12 +56,16 @@ export function ToastHost({ children }: PropsWithChildren) {
         >
           <Touchable
             onPress={handlePress}
-            className="flex-row items-center gap-3 rounded-2xl border border-field-border bg-card p-3.5"
+            className={`flex-row items-center gap-3 rounded-2xl p-3.5 ${className}`}
           >
             <Icon name={icon} size={24} color={color} />
             <View className="flex-1">
-              {Boolean(toast.title) && <AppText variant="smallStrong">{toast.title}</AppText>}
-              <AppText variant="small" numberOfLines={4}>
+              {Boolean(toast.title) && (
+                <AppText variant="smallStrong" color={color} numberOfLines={1}>
+                  {toast.title}
+                </AppText>
+              )}
+              <AppText variant="small" color={color} numberOfLines={4}>
                 {toast.text}
               </AppText>
             </View>
