@@ -1,4 +1,7 @@
+import { AppError } from '../../domain/errors';
 import type { Instant } from '../../domain/time';
+
+export const OFFLINE_ERROR = new AppError('offline');
 
 /** Server data as a screen sees it, from a listener or a query. */
 export interface Resource<Data> {

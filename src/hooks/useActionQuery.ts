@@ -5,8 +5,9 @@ import type { ActionInput, ActionName, ActionOutput } from '../../domain/contrac
 import { isTransientError } from '../../domain/errors';
 import { callAction } from '../services/actions';
 import { toServerTime } from '../services/serverClock';
-import type { Resource } from './resource';
+import { OFFLINE_ERROR, type Resource } from './resource';
 import { useCacheEntry } from './useCacheEntry';
+import { useIsOnline } from './useIsOnline';
 
 interface ActionQueryOptions {
   /** Saves the result on the device, to be shown after a start with no connection. */
@@ -20,6 +21,7 @@ export function useActionQuery<Name extends ActionName>(
   input: ActionInput<Name> | null,
   { persist = false, staleTime }: ActionQueryOptions = {},
 ): Resource<ActionOutput<Name>> {
+  const isOnline = useIsOnline();
   const queryKey = [action, input];
   const { data, dataUpdatedAt, error, refetch } = useQuery({
     queryKey,
@@ -40,7 +42,7 @@ export function useActionQuery<Name extends ActionName>(
   return {
     data: isRefused ? undefined : latest?.data,
     updatedAt: latest?.updatedAt ?? null,
-    error,
+    error: input !== null && !isOnline && !isRefused ? OFFLINE_ERROR : error,
     retry: () => void refetch(),
   };
 }

@@ -1,15 +1,13 @@
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 
-import { AppError } from '../../domain/errors';
+import type { AppError } from '../../domain/errors';
 import type { Instant } from '../../domain/time';
 import type { ListenerSource } from '../services/listeners';
 import { subscribeWithRetry } from '../services/resilientSubscription';
 import { getServerTime } from '../services/serverClock';
-import type { Resource } from './resource';
+import { OFFLINE_ERROR, type Resource } from './resource';
 import { useCacheEntry } from './useCacheEntry';
 import { useIsOnline } from './useIsOnline';
-
-const OFFLINE_ERROR = new AppError('offline');
 
 interface ListenerState<Data> {
   key: string | null;

@@ -9,7 +9,6 @@ const LOCATION = { userId: 'user', directory: 'photos', fileId: 'file' } as cons
 
 afterEach(() => {
   jest.useRealTimers();
-  onlineManager.setOnline(true);
 });
 
 test('rejects an upload that stalls, so that its form can be saved or retried', async () => {

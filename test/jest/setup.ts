@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { beforeEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -37,6 +37,7 @@ notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(async () => {
   AppState.currentState = 'active';
+  onlineManager.setOnline(true);
   resetBackend();
   await AsyncStorage.clear();
   setConfiguration({

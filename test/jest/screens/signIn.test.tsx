@@ -1,4 +1,5 @@
 import { describe, expect, it, jest } from '@jest/globals';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
@@ -65,6 +66,12 @@ describe('Welcome', () => {
 
     expect(await screen.findByText(/No pudimos enviar el código/)).toBeVisible();
     expect(screen.getByLabelText('Correo o celular')).toHaveDisplayValue('ana@example.com');
+  });
+
+  it('says that it needs a connection as soon as that drops', async () => {
+    await renderWelcome();
+    act(() => onlineManager.setOnline(false));
+    expect(screen.getByText(/No hay conexión con Apapacho/)).toBeVisible();
   });
 
   it('opens the privacy notice', async () => {
