@@ -31,3 +31,7 @@ export function useMode(): Party {
 export function useIsOperator(): boolean {
   return useCurrentUser().roles.includes('operator');
 }
+
+export function useIsCaregiver(): boolean {
+  return useCurrentUser().roles.includes('caregiver');
+}

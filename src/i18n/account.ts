@@ -75,6 +75,10 @@ export const accountText = {
     },
     unsentConfirmLabel: 'Descartar y cerrar sesión',
   },
+  missingAccount: {
+    title: 'Esta cuenta ya no existe',
+    text: 'Cierra sesión para borrar sus datos de este dispositivo.',
+  },
   deletion: {
     title: 'Eliminar cuenta',
     removedTitle: 'Qué se borra',

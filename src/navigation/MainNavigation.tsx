@@ -7,7 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
-import { useIsOperator } from '../hooks/useCurrentUser';
+import { useIsCaregiver, useIsOperator } from '../hooks/useCurrentUser';
 import { clearLaunchPath, getLaunchPath } from './launchPath';
 import { MainTabs } from './MainTabs';
 import { accountRoutes } from './routes/account';
@@ -27,13 +27,15 @@ const MainStack = createNativeStackNavigator({
   screens: {
     Tabs: MainTabs,
     ...accountRoutes,
-    ...caregiverRoutes,
     ...searchRoutes,
     ...bookingRoutes,
     ...chatRoutes,
     ...trackingRoutes,
   },
-  groups: { Operator: { if: useIsOperator, screens: adminRoutes } },
+  groups: {
+    Caregiver: { if: useIsCaregiver, screens: caregiverRoutes },
+    Operator: { if: useIsOperator, screens: adminRoutes },
+  },
 });
 
 type MainStackParams = StaticParamList<typeof MainStack>;

@@ -4,7 +4,7 @@ import { uploadIllustration } from '../../dev/factories/photos';
 import { createAccount, createDog, createOwner, createUser } from '../../dev/factories/users';
 import { requestCode } from '../e2e/support/accountSteps';
 import { expect, test } from '../e2e/support/fixtures';
-import { goOffline } from '../e2e/support/network';
+import { blockBackend, goOffline, goOnline } from '../e2e/support/network';
 import { captureScreen } from './capture';
 import { captureFailedState, captureOfflineState } from './faultStates';
 
@@ -14,10 +14,12 @@ test('sign-in', async ({ openApp }) => {
   await captureScreen(page, 'welcome', { isCore: true });
 
   await requestCode(page, 'maria.guadalupe.hernandez.de.la.torre@example.com');
+  await captureScreen(page, 'sign-in-code', { isCore: true });
   await page.getByRole('textbox', { name: 'Código de 6 dígitos' }).fill('1234');
   await page.getByRole('button', { name: 'Entrar' }).click();
   await expect(page.getByText('Escribe los 6 dígitos')).toBeVisible();
-  await captureScreen(page, 'sign-in-code', { isCore: true });
+  await captureScreen(page, 'sign-in-code-invalid');
+  await captureOfflineState(page, 'sign-in-code');
 });
 
 test('welcome without adapters or connection', async ({ openApp }) => {
@@ -35,23 +37,32 @@ test('welcome without adapters or connection', async ({ openApp }) => {
   await page.reload();
   await expect(page.getByRole('button', { name: 'Reintentar' })).toBeVisible();
   await captureScreen(page, 'welcome-offline');
+
+  await blockBackend(page);
+  await goOnline(page);
+  await page.getByRole('textbox', { name: 'Correo' }).fill('ana@example.com');
+  await page.getByRole('button', { name: 'Enviar código' }).click();
+  await expect(page.getByText('No pudimos comunicarnos')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Reintentar' })).toBeVisible();
+  await captureScreen(page, 'welcome-failed');
 });
 
 test('profile setup', async ({ openApp, server }) => {
   const page = await openApp(await createAccount(server));
   await expect(page.getByRole('heading', { name: 'Crea tu perfil' })).toBeVisible();
   await captureScreen(page, 'profile-setup', { isCore: true });
+  await captureOfflineState(page, 'profile-setup');
 
   await page.getByRole('textbox', { name: 'Teléfono' }).fill('55 1234');
   await page.getByRole('button', { name: 'Crear perfil' }).click();
-  await captureScreen(page, 'profile-setup-failed');
+  await captureScreen(page, 'profile-setup-invalid');
 });
 
 test('dogs', async ({ openApp, server }) => {
   const owner = await createUser(server);
   const page = await openApp(owner, '/perros');
   await expect(page.getByRole('heading', { name: 'Agrega tu primer perro' })).toBeVisible();
-  await captureScreen(page, 'dogs-empty');
+  await captureScreen(page, 'dogs-empty', { isCore: true });
 
   await page.getByRole('button', { name: 'Agregar perro' }).click();
   await captureScreen(page, 'dog-new', { isCore: true });
@@ -72,10 +83,14 @@ test('dogs', async ({ openApp, server }) => {
   await captureScreen(page, 'dogs', { isCore: true });
 
   await page.getByRole('button', { name: /^Canela/ }).click();
-  await captureScreen(page, 'dog-editor');
+  await captureScreen(page, 'dog-editor', { isCore: true });
+  await captureOfflineState(page, 'dog-editor');
   await page.getByRole('button', { name: 'Volver' }).click();
   await captureOfflineState(page, 'dogs');
   await captureFailedState(page, 'dogs');
+
+  await page.getByRole('button', { name: /^Canela/ }).click();
+  await captureFailedState(page, 'dog-editor');
 });
 
 test('profile', async ({ openApp, server }) => {
@@ -86,6 +101,7 @@ test('profile', async ({ openApp, server }) => {
   );
   await expect(page.getByText('lupita@example.com')).toBeVisible();
   await captureScreen(page, 'my-profile', { isCore: true });
+  await captureOfflineState(page, 'my-profile');
 
   await page.getByRole('button', { name: 'Cerrar sesión' }).click();
   await captureScreen(page, 'sign-out');
@@ -98,6 +114,7 @@ test('profile', async ({ openApp, server }) => {
   await page.getByRole('button', { name: 'Eliminar cuenta' }).click();
   await expect(page.getByRole('button', { name: 'Eliminar mi cuenta' })).toBeEnabled();
   await captureScreen(page, 'delete-account');
+  await captureFailedState(page, 'delete-account');
 });
 
 test('profile with both roles and an open booking', async ({ openApp, server }) => {
@@ -118,4 +135,23 @@ test('profile with both roles and an open booking', async ({ openApp, server }) 
   await page.getByRole('button', { name: 'Eliminar cuenta' }).click();
   await expect(page.getByText('Tienes una reserva abierta')).toBeVisible();
   await captureScreen(page, 'delete-account-blocked');
+});
+
+test('an account deleted on another device', async ({ openApp, server }) => {
+  const owner = await createOwner(server);
+  const page = await openApp(owner, '/perfil');
+  await expect(page.getByText(owner.email)).toBeVisible();
+
+  await owner.call('accounts.deleteAccount', {});
+  await expect(page.getByText('Esta cuenta ya no existe')).toBeVisible();
+  await captureScreen(page, 'account-deleted');
+});
+
+test('the app opened in a second tab', async ({ openApp }) => {
+  const page = await openApp(null);
+  await expect(page.getByRole('button', { name: 'Enviar código' })).toBeVisible();
+
+  await (await page.context().newPage()).goto('/');
+  await expect(page.getByRole('button', { name: 'Enviar código' })).toBeHidden();
+  await captureScreen(page, 'other-tab');
 });

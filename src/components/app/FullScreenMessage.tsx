@@ -1,14 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Centers a state that replaces the whole app, where no navigator exists. */
 export function FullScreenMessage({ children }: PropsWithChildren) {
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <View className="flex-1 justify-center bg-page p-5">
+    <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
       {/* With no green header, the app's white status bar would be unreadable. */}
       <StatusBar style="auto" />
-      {children}
+      <ScrollView contentContainerClassName="grow justify-center p-5">{children}</ScrollView>
     </View>
   );
 }

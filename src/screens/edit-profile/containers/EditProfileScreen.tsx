@@ -12,7 +12,7 @@ import { useOwnCaregiverProfile } from '../../../hooks/caregiver/useOwnCaregiver
 import { useActionMutation } from '../../../hooks/useActionMutation';
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useConfirm } from '../../../hooks/useConfirm';
-import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useCurrentUser, useIsCaregiver } from '../../../hooks/useCurrentUser';
 import { accountText } from '../../../i18n/account';
 
 const text = accountText.edit;
@@ -20,7 +20,7 @@ const text = accountText.edit;
 export function EditProfileScreen() {
   const user = useCurrentUser();
   const requestConfirmation = useConfirm();
-  const isCaregiver = user.roles.includes('caregiver');
+  const isCaregiver = useIsCaregiver();
   const caregiverProfile = useOwnCaregiverProfile().data;
   const isVerified = caregiverProfile && isIdentityApproved(caregiverProfile);
   // Until the caregiver profile has loaded, a move may or may not pause hosting.
