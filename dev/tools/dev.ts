@@ -53,8 +53,13 @@ async function main(): Promise<void> {
     throw new SetupError(`The emulators exited. See ${stack.stateDirectory}/emulators.log`);
   }
 
+  async function waitForExpoExit(): Promise<void> {
+    const { exitCode } = await expo.exited;
+    if (exitCode) throw new SetupError(`Expo exited with exitCode=${exitCode}.`);
+  }
+
   try {
-    await Promise.race([runUntilEmulatorsExit(), expo.exited, terminationSignal]);
+    await Promise.race([runUntilEmulatorsExit(), waitForExpoExit(), terminationSignal]);
   } finally {
     console.log('Saving data and stopping…');
     await Promise.all([emulators.stop(), expo.stop()]);

@@ -15,10 +15,11 @@ async function main(): Promise<void> {
   const flags = process.argv.slice(2, commandIndex);
   const [command, ...args] = commandIndex < 0 ? [] : process.argv.slice(commandIndex);
   const includeFunctions = flags.includes('--functions');
-  if (!command)
+  if (!command) {
     throw new SetupError(
       'Usage: withEmulators.ts [--functions] [--check-indexes] <command> [args]',
     );
+  }
 
   const stack = getTestStack();
   await rm(stack.stateDirectory, { recursive: true, force: true });
@@ -39,8 +40,9 @@ async function main(): Promise<void> {
     void terminationSignal.then(() => subprocess.kill('SIGINT'));
     process.exitCode = (await subprocess).exitCode ?? 1;
     // Outside CI, a filtered run may use no index at all.
-    if (flags.includes('--check-indexes'))
+    if (flags.includes('--check-indexes')) {
       await assertUsedIndexesDeclared(stack, Boolean(process.env.CI));
+    }
   } finally {
     await emulators.stop();
   }
