@@ -40,7 +40,6 @@ export const chatText = {
   status: { queued: 'En cola', sent: 'Enviado', read: 'Leído', failed: 'No se envió' },
   message: {
     openPhoto: 'Ver foto',
-    queuedPhoto: 'Foto por enviar',
     sendingPhoto: 'Enviando…',
     discard: 'Descartar',
   },
@@ -48,7 +47,8 @@ export const chatText = {
     label: 'Mensajes del chat',
     loadOlder: 'Cargar mensajes anteriores',
     olderOffline: 'Conéctate para ver mensajes anteriores.',
-    jumpToLatest: 'Ir al último mensaje',
+    jumpToLatest: (newCount: number) =>
+      newCount > 0 ? `Ir al último mensaje, ${newCount} sin leer` : 'Ir al último mensaje',
   },
   intro: {
     title: 'Pónganse de acuerdo',

@@ -13,6 +13,8 @@ export function formatWalkDistance(distanceM: number): string {
   return formatDistance(distanceM, 10);
 }
 
+const STALE_TITLE = 'Sin ubicación reciente';
+
 export const trackingText = {
   titles: { activeService: 'Servicio', liveMap: 'Ubicación', report: 'Reporte' },
   writeTo: (name: string) => `Escribir a ${name}`,
@@ -81,7 +83,6 @@ export const trackingText = {
     end: 'Fin del servicio',
     sending: 'Enviando…',
     queued: 'En cola. Se enviará cuando haya conexión.',
-    discard: 'Descartar',
   },
   live: {
     freshness: {
@@ -94,16 +95,37 @@ export const trackingText = {
     showRoute: 'Ver todo el recorrido',
     noPoint: 'Aún no llega ninguna ubicación',
     accuracy: (accuracyM: number) => `Precisión de ${formatDistance(Math.max(1, accuracyM), 1)}`,
-    staleTitle: 'Sin ubicación reciente',
-    staleWalk: (name: string) =>
-      `Puede que ${name} no tenga señal o batería. Si es la señal, la ruta se completará sola cuando vuelva.`,
-    staleStay: (name: string) =>
-      `Es normal: ${name} comparte su ubicación solo mientras tiene la app abierta. Si quieres saber cómo va todo, escríbele.`,
-    limitedTitle: 'Seguimiento limitado',
-    limited: (name: string) =>
-      `${name} comparte su ubicación solo mientras tiene la app abierta, así que la ruta puede tener huecos.`,
-    unavailableTitle: 'Ubicación desactivada',
-    unavailable: (name: string) => `El teléfono de ${name} no está compartiendo su ubicación.`,
+    notices: {
+      limited: {
+        title: 'Seguimiento limitado',
+        text: (name: string) =>
+          `${name} comparte su ubicación solo con la app abierta. La ruta puede tener huecos.`,
+      },
+      unavailable: {
+        title: 'Ubicación desactivada',
+        text: (name: string) => `El teléfono de ${name} no está compartiendo su ubicación.`,
+      },
+      staleWalk: {
+        title: STALE_TITLE,
+        text: (name: string) =>
+          `Puede que ${name} no tenga señal o batería. Si es la señal, la ruta se completará sola cuando vuelva.`,
+      },
+      staleLimited: {
+        title: STALE_TITLE,
+        text: (name: string) =>
+          `Seguimiento limitado: ${name} comparte su ubicación solo con la app abierta. Puede que haya guardado el teléfono o no tenga señal.`,
+      },
+      staleStay: {
+        title: STALE_TITLE,
+        text: (name: string) =>
+          `Es normal: ${name} comparte su ubicación solo mientras tiene la app abierta. Si quieres saber cómo va todo, escríbele.`,
+      },
+      staleDisconnected: {
+        title: STALE_TITLE,
+        text: (name: string) =>
+          `No tienes conexión con Apapacho. En cuanto vuelva, verás lo que ${name} haya compartido.`,
+      },
+    },
     sendMessage: 'Mensaje',
     feedHint: 'Míralas en la reserva',
   },

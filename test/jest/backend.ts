@@ -1,6 +1,16 @@
+import { act } from '@testing-library/react-native';
+
 import { AppError } from '../../domain/errors';
 
-/** What component tests serve in place of Firebase. Set entries before rendering. */
+/** In place of a document or a query's results: the server has not answered yet. */
+export const PENDING = Symbol('pending');
+
+const snapshotEmitters = new Set();
+
+/**
+ * What component tests serve in place of Firebase. Set entries before rendering, or call
+ * `emitSnapshots` afterwards. An `AppError` in place of data fails the listener.
+ */
 export const backend = {
   /** Handlers by action name. Any other action fails as unreachable. */
   actions: {},
@@ -14,12 +24,23 @@ export function resetBackend() {
   Object.assign(backend, { actions: {}, documents: {}, queries: {} });
 }
 
+/** Sends the current entries of `backend` to every open listener. */
+export function emitSnapshots() {
+  return act(async () => snapshotEmitters.forEach((emitSnapshot) => emitSnapshot()));
+}
+
 function createSource(key, getData) {
   return {
     key,
-    subscribe({ onData }) {
-      onData(getData());
-      return () => {};
+    subscribe({ onData, onError }) {
+      function emitSnapshot() {
+        const data = getData();
+        if (data instanceof AppError) onError(data);
+        else if (data !== PENDING) onData(data);
+      }
+      emitSnapshot();
+      snapshotEmitters.add(emitSnapshot);
+      return () => snapshotEmitters.delete(emitSnapshot);
     },
   };
 }

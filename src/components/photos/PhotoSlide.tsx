@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { usePalette } from '../../theme/theme';
-import { MediaImage } from '../ui/MediaImage';
+import { PhotoImage, type PhotoLocation } from './PhotoImage';
 import type { usePhotoGestures } from './usePhotoGestures';
 
 interface PhotoSlideProps {
-  url: string;
+  photo: PhotoLocation;
   label: string;
   index: number;
   isCurrent: boolean;
@@ -14,7 +14,7 @@ interface PhotoSlideProps {
   motion: ReturnType<typeof usePhotoGestures>['motion'];
 }
 
-export function PhotoSlide({ url, label, index, isCurrent, width, motion }: PhotoSlideProps) {
+export function PhotoSlide({ photo, label, index, isCurrent, width, motion }: PhotoSlideProps) {
   const { position, scale, offsetX, offsetY } = motion;
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [
@@ -26,8 +26,8 @@ export function PhotoSlide({ url, label, index, isCurrent, width, motion }: Phot
 
   return (
     <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, animatedStyle]}>
-      <MediaImage
-        url={url}
+      <PhotoImage
+        photo={photo}
         label={label}
         contentFit="contain"
         className="flex-1"

@@ -7,12 +7,13 @@ import { photoText } from '../../i18n/photos';
 import { ThemeScope } from '../../theme/theme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
+import type { PhotoLocation } from './PhotoImage';
 import { PhotoSlide } from './PhotoSlide';
 import { usePhotoGestures } from './usePhotoGestures';
 
-export interface ViewerPhoto {
-  /** A MediaStore URL, public or private. */
-  url: string;
+export interface ViewerPhoto extends PhotoLocation {
+  /** One line above the photo, such as who sent it and when. */
+  title?: string;
   caption?: string;
 }
 
@@ -34,7 +35,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
     height,
     onDismiss: onClose,
   });
-  const caption = photos[index]?.caption;
+  const { title, caption } = photos[index] ?? {};
 
   return (
     <Modal
@@ -55,7 +56,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
                   Math.abs(photoIndex - index) <= 1 && (
                     <PhotoSlide
                       key={photoIndex}
-                      url={photo.url}
+                      photo={photo}
                       label={photoText.describe(photoIndex, photoCount)}
                       index={photoIndex}
                       isCurrent={photoIndex === index}
@@ -68,7 +69,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           </GestureDetector>
 
           <View
-            className="absolute inset-x-0 top-0 flex-row justify-between p-3"
+            className="absolute inset-x-0 top-0 flex-row items-center justify-between gap-2 p-3"
             style={{ marginTop: insets.top }}
           >
             <IconButton
@@ -77,6 +78,13 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
               label={commonText.close}
               onPress={onClose}
             />
+            {Boolean(title) && (
+              <View className="shrink rounded-full bg-scrim px-3 py-1.5">
+                <AppText variant="smallStrong" color="on-header" numberOfLines={1}>
+                  {title}
+                </AppText>
+              </View>
+            )}
             <IconButton
               variant="floating"
               icon={isZoomed ? 'contract' : 'expand'}

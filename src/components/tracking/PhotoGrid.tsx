@@ -44,7 +44,7 @@ export function PhotoGrid({ photos, now }: { photos: ServicePhoto[]; now: Instan
         <PhotoViewer
           photos={viewer.photos.map(({ url, takenAt }) => ({
             url,
-            caption: formatDateTime(takenAt),
+            title: formatDateTime(takenAt),
           }))}
           initialIndex={viewer.index}
           onClose={() => setViewer(null)}

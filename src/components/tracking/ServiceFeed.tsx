@@ -1,7 +1,9 @@
 import type { Booking } from '../../../domain/booking';
+import type { Instant } from '../../../domain/time';
 import type { ServiceNote } from '../../../domain/tracking/feed';
 import { findServiceTime } from '../../../domain/tracking/serviceTime';
 import { useFeedList } from '../../hooks/tracking/useFeedList';
+import { useUnsentItems } from '../../hooks/tracking/useUnsentItems';
 import { useActionMutation } from '../../hooks/useActionMutation';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useUserId } from '../../hooks/useCurrentUser';
@@ -18,18 +20,21 @@ import { UnsentUpdates } from './UnsentUpdates';
 
 const text = trackingText.feed;
 
-/** The photos and notes of a service, as they arrive. Renders nothing until it has started. */
-export function ServiceFeed({ booking }: { booking: Booking }) {
-  const now = useServerTime();
+function FeedSection({
+  booking,
+  isActive,
+  now,
+}: {
+  booking: Booking;
+  isActive: boolean;
+  now: Instant;
+}) {
   const isCaregiver = useUserId() === booking.caregiverId;
   const photos = useFeedList('photos', booking);
   const notes = useFeedList('serviceNotes', booking);
   const requestConfirmation = useConfirm();
   const noteRemoval = useActionMutation('tracking.removeNote');
-
-  const serviceTime = findServiceTime(booking, now);
-  if (!serviceTime) return null;
-  const isActive = serviceTime.endedAt === null;
+  const unsentItems = useUnsentItems(booking.id);
 
   async function removeNote({ id, kind }: ServiceNote) {
     const confirmation = { ...text.removeConfirmation(text.notes[kind]), isDestructive: true };
@@ -48,11 +53,11 @@ export function ServiceFeed({ booking }: { booking: Booking }) {
 
   return (
     <Section title={text.title}>
-      <UnsentUpdates bookingId={booking.id} />
+      <UnsentUpdates items={unsentItems} />
       <ResourceView resource={feed} skeleton={<Skeleton rowCount={1} />}>
         {({ photoList, noteList }) => (
           <>
-            {photoList.length + noteList.length === 0 && (
+            {photoList.length + noteList.length + unsentItems.length === 0 && (
               <Notice
                 tone="neutral"
                 icon="images-outline"
@@ -88,4 +93,12 @@ export function ServiceFeed({ booking }: { booking: Booking }) {
       </ResourceView>
     </Section>
   );
+}
+
+/** The photos and notes of a service, as they arrive. Reads and renders nothing until it starts. */
+export function ServiceFeed({ booking }: { booking: Booking }) {
+  const now = useServerTime();
+  const serviceTime = findServiceTime(booking, now);
+  if (!serviceTime) return null;
+  return <FeedSection booking={booking} isActive={serviceTime.endedAt === null} now={now} />;
 }

@@ -18,7 +18,9 @@ export function TrackingStatusStrip() {
   const isSharing = mode !== 'unavailable';
   const tone = isSharing ? 'live' : 'warning';
   const strip = <StatusStrip tone={tone} icon={isSharing ? 'navigate' : 'warning'} text={text} />;
-  if (route.name === 'ActiveService') return strip;
+  const params: { bookingId?: string } | undefined = route.params;
+  const isTargetOpen = targets.some((target) => target.bookingId === params?.bookingId);
+  if (route.name === 'ActiveService' && isTargetOpen) return strip;
 
   return (
     <Touchable

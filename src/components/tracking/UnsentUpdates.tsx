@@ -2,19 +2,12 @@ import { View } from 'react-native';
 
 import { AppError } from '../../../domain/errors';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { commonText } from '../../i18n/common';
 import { describeError } from '../../i18n/errors';
 import { trackingText } from '../../i18n/tracking';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  outboxItemDiscarded,
-  outboxItemRetried,
-  selectOutboxItems,
-} from '../../store/outbox/slice';
 import type { OutboxItem } from '../../store/outbox/types';
-import { OutboxImage } from '../photos/OutboxImage';
+import { FailedItemActions } from '../chat/FailedItemActions';
+import { PhotoImage } from '../photos/PhotoImage';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 
 const text = trackingText.unsent;
@@ -25,7 +18,6 @@ function describeItem({ payload }: OutboxItem): string {
 }
 
 function UnsentRow({ item }: { item: OutboxItem }) {
-  const dispatch = useAppDispatch();
   const progressText = useIsOnline() ? text.sending : text.queued;
   const { id, photo, failure, payload } = item;
 
@@ -33,7 +25,10 @@ function UnsentRow({ item }: { item: OutboxItem }) {
     <View className={`gap-2 rounded-2xl p-3 ${failure ? 'bg-danger-tint' : 'bg-muted'}`}>
       <View accessible className="flex-row items-center gap-3">
         {photo ? (
-          <OutboxImage itemId={id} className="h-11 w-11 rounded-xl" />
+          <PhotoImage
+            photo={{ url: photo.url, outboxItemId: id }}
+            className="h-11 w-11 rounded-xl"
+          />
         ) : (
           <View className="h-11 w-11 items-center justify-center rounded-xl bg-card">
             <Icon name={failure ? 'alert-circle' : 'time-outline'} />
@@ -46,33 +41,19 @@ function UnsentRow({ item }: { item: OutboxItem }) {
           </AppText>
         </View>
       </View>
-      {failure && (
-        <View className="flex-row justify-end gap-2">
-          {/* Tracking has already stopped for an End, so it can only be retried. */}
-          {payload.kind !== 'serviceEnd' && (
-            <Button
-              variant="dangerOutline"
-              size="compact"
-              label={text.discard}
-              onPress={() => dispatch(outboxItemDiscarded(id))}
-            />
-          )}
-          <Button
-            variant="secondary"
-            size="compact"
-            label={commonText.retry}
-            onPress={() => dispatch(outboxItemRetried(id))}
-          />
-        </View>
-      )}
+      {/* Tracking has already stopped for an End, so it can only be retried. */}
+      {failure && <FailedItemActions itemId={id} canDiscard={payload.kind !== 'serviceEnd'} />}
     </View>
   );
 }
 
-/** The photos, notes and End of a booking that are still in this device's outbox, newest first. */
-export function UnsentUpdates({ bookingId }: { bookingId: string }) {
-  return useAppSelector(selectOutboxItems)
-    .filter(({ payload }) => payload.kind !== 'message' && payload.bookingId === bookingId)
-    .reverse()
-    .map((item) => <UnsentRow key={item.id} item={item} />);
+export function UnsentUpdates({ items }: { items: OutboxItem[] }) {
+  if (items.length === 0) return null;
+  return (
+    <View className="gap-3">
+      {items.map((item) => (
+        <UnsentRow key={item.id} item={item} />
+      ))}
+    </View>
+  );
 }

@@ -32,6 +32,7 @@ export function useComposer(threadId: string) {
   const excessLength = Math.max(0, body.length - LIMITS.messageLength);
   const hasContent = body !== '' || photos.length > 0;
   const canSend = hasContent && excessLength === 0 && !isStoringPhotos;
+  const isAtPhotoLimit = photos.length >= MAX_ATTACHED_PHOTOS;
 
   async function attachPhotos(source: PhotoSource): Promise<void> {
     setIsPicking(true);
@@ -69,7 +70,8 @@ export function useComposer(threadId: string) {
     excessLength,
     isPicking,
     canSend,
-    canAttach: photos.length < MAX_ATTACHED_PHOTOS,
+    isAtPhotoLimit,
+    canAttach: !isAtPhotoLimit && !isPicking,
     attachPhotos,
     sendContent,
     changeText: (value: string) => dispatch(draftChanged({ threadId, text: value })),

@@ -22,6 +22,8 @@ import { useInbox } from './useInbox';
 export interface ThreadState {
   /** Null if the pair has no thread, or none is known on this device. */
   thread: Thread | null;
+  /** Empty until the server answers: marking them read any sooner would empty `unreadAtOpen`. */
+  unreadMessages: MessageReference[];
   /** Fixed at the server's first answer, so that the marker stays after they have been read. */
   unreadAtOpen: MessageReference[];
   counterpart: PublicIdentity | undefined;
@@ -35,8 +37,9 @@ export function useThread(partyIds: PartyIds, party: Party): ThreadState {
   const inboxThread = useInbox().data?.find(({ id }) => id === threadId) ?? null;
   const thread = data === undefined ? inboxThread : data;
 
+  const unreadMessages = listUnreadMessages(data ?? null, party);
   const [unreadAtOpen, setUnreadAtOpen] = useState<MessageReference[]>();
-  if (data !== undefined && !unreadAtOpen) setUnreadAtOpen(listUnreadMessages(data, party));
+  if (data !== undefined && !unreadAtOpen) setUnreadAtOpen(unreadMessages);
 
   const savedCounterpart = useAppSelector((state) => state.chat.counterparts[threadId]);
   const isNewFromLink = data === null && !savedCounterpart && party === 'owner';
@@ -50,6 +53,7 @@ export function useThread(partyIds: PartyIds, party: Party): ThreadState {
 
   return {
     thread,
+    unreadMessages,
     unreadAtOpen: unreadAtOpen ?? listUnreadMessages(thread, party),
     counterpart: thread?.[getOtherParty(party)] ?? savedCounterpart,
   };

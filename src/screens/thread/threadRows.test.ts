@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { toInstant } from '../../../domain/time';
-import { buildThreadRows, mergeMessages } from './threadRows';
+import { buildThreadRows, findFirstUnreadIndex, mergeMessages } from './threadRows';
 
 function buildMessage(id, sentAt, overrides = {}) {
   return { id, sentAt, senderId: 'user', photo: null, readAt: null, ...overrides };
@@ -76,5 +76,18 @@ describe('buildThreadRows', () => {
       { type: 'unread', count: 2 },
       { key: 'b' },
     ]);
+  });
+});
+
+describe('findFirstUnreadIndex', () => {
+  const messages = ['a', 'b', 'c'].map((id, index) => buildMessage(id, index));
+
+  it.each([
+    ['nothing is unread', [], undefined],
+    ['the marker is loaded', messages.slice(2), 2],
+    ['the marker is on an older page', [buildMessage('older', -1), ...messages], 0],
+  ])('when %s', (_name, unreadMessages, expectedIndex) => {
+    const rows = buildThreadRows(messages, true, unreadMessages);
+    expect(findFirstUnreadIndex(rows, unreadMessages)).toBe(expectedIndex);
   });
 });

@@ -18,7 +18,7 @@ export function mergeMessages(
   outboxMessages: DisplayMessage[],
   userId: string,
 ): DisplayMessage[] {
-  const localPhotoIds = new Set(outboxMessages.filter(({ photo }) => photo).map(({ id }) => id));
+  const outboxPhotosById = new Map(outboxMessages.map(({ id, photo }) => [id, photo]));
   const readMessages = messages.filter(
     ({ senderId, readAt }) => senderId === userId && readAt !== null,
   );
@@ -28,7 +28,7 @@ export function mergeMessages(
     const ownStatus = message.sentAt <= readThrough ? 'read' : 'sent';
     return {
       ...message,
-      hasLocalPhoto: localPhotoIds.has(message.id),
+      photo: outboxPhotosById.get(message.id) ?? message.photo,
       status: message.senderId === userId ? ownStatus : null,
       failure: null,
     };
@@ -72,4 +72,14 @@ export function buildThreadRows(
     rows.push({ key: message.id, type: 'message', message, endsGroup });
   });
   return rows;
+}
+
+/** The row to open at: the unread marker, or the oldest loaded message if the marker is further back. */
+export function findFirstUnreadIndex(
+  rows: ThreadRow[],
+  unreadMessages: MessageReference[],
+): number | undefined {
+  const unreadIds = new Set(unreadMessages.map(({ id }) => id));
+  const index = rows.findIndex(({ type, key }) => type === 'unread' || unreadIds.has(key));
+  return index === -1 ? undefined : index;
 }

@@ -9,10 +9,8 @@ export type DeliveryStatus = 'queued' | 'failed' | 'sent' | 'read';
 
 /** A message as the screens show it, from the server or from the outbox. */
 export interface DisplayMessage extends Omit<OutgoingMessage, 'photo'> {
-  /** `url` is null until the photo has been uploaded. */
-  photo: { url: string | null; width: number; height: number } | null;
-  /** Whether the outbox still holds the photo's file. */
-  hasLocalPhoto: boolean;
+  /** `url` is null until the upload. `outboxItemId` is set while the outbox holds the file. */
+  photo: { url: string | null; outboxItemId?: string; width: number; height: number } | null;
   sentAt: Instant;
   /** Null for a received message. */
   status: DeliveryStatus | null;
@@ -25,9 +23,8 @@ function toDisplayMessages(
   sentAt: Instant,
 ): DisplayMessage[] {
   if (payload.kind !== 'message') return [];
-  return [
-    { ...payload.message, id, photo, hasLocalPhoto: photo !== null, sentAt, status, failure },
-  ];
+  const localPhoto = photo && { ...photo, outboxItemId: id };
+  return [{ ...payload.message, id, photo: localPhoto, sentAt, status, failure }];
 }
 
 /** The outbox's messages in all threads: the recently delivered, then the unsent. */

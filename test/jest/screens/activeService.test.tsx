@@ -1,13 +1,13 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, PermissionsAndroid } from 'react-native';
+import { PermissionsAndroid } from 'react-native';
 
 import { MINUTE_MS } from '../../../domain/time';
 import { useTrackingSession } from '../../../src/hooks/tracking/useTrackingSession';
 import { TrackingStatusStrip } from '../../../src/components/tracking/TrackingStatusStrip';
 import { ActiveServiceScreen } from '../../../src/screens/active-service/containers/ActiveServiceScreen';
 import { selectOutboxItems } from '../../../src/store/outbox/slice';
-import { backend } from '../backend';
+import { backend, emitSnapshots } from '../backend';
 import { buildBooking, buildCareCard, TEST_CAREGIVER_USER } from '../builders';
 import * as Location from '../locationMock';
 import { renderInApp } from '../render';
@@ -56,7 +56,6 @@ beforeEach(() => {
   jest.clearAllMocks();
   jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
   resetDevice();
-  AppState.currentState = 'active';
 });
 
 describe('location permissions during a walk', () => {
@@ -163,6 +162,18 @@ describe('ActiveServiceScreen', () => {
 
     await screen.findByText('Tomó su medicamento');
     expect(listQueuedPayloads(store)).toMatchObject([{ noteKind: 'medication' }]);
+  });
+
+  it('still shows an unsent note after the service has been completed', async () => {
+    await renderService();
+    await pressButton('Anotar: Agua');
+
+    const completedWalk = buildBooking({ service: 'walk', status: 'completed' });
+    backend.documents[`bookings/${completedWalk.id}`] = completedWalk;
+    await emitSnapshots();
+
+    expect(screen.getByText('El servicio terminó')).toBeOnTheScreen();
+    expect(screen.getByText('Tomó agua')).toBeOnTheScreen();
   });
 
   it('stops tracking on End before the server knows', async () => {

@@ -1,21 +1,30 @@
-import { describe, expect, it, jest } from '@jest/globals';
+import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
-import { AppState } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { DEV_MEDIA_URL_PREFIX } from '../../../dev/environment';
+import { AppError } from '../../../domain/errors';
 import { LIMITS } from '../../../domain/limits';
+import { useInbox } from '../../../src/hooks/chat/useInbox';
+import { useMessageToasts } from '../../../src/hooks/chat/useMessageToasts';
 import { useOutboxSender } from '../../../src/hooks/chat/useOutboxSender';
 import { usePhotoRecovery } from '../../../src/hooks/chat/usePhotoRecovery';
 import { InboxScreen } from '../../../src/screens/inbox/containers/InboxScreen';
 import { ThreadScreen } from '../../../src/screens/thread/containers/ThreadScreen';
+import { saveBlock } from '../../../src/services/chat/blocks';
 import { readFileSize } from '../../../src/services/fileSize';
 import { selectOutboxItems } from '../../../src/store/outbox/slice';
-import { backend } from '../backend';
+import { backend, emitSnapshots, PENDING } from '../backend';
 import { buildBooking, TEST_CAREGIVER_USER } from '../builders';
 import { renderInApp, TEST_USER } from '../render';
 
+const mockOpenThread = jest.fn();
+jest.mock('../../../src/hooks/chat/useOpenThread', () => ({ useOpenThread: () => mockOpenThread }));
+jest.mock('../../../src/services/chat/blocks', () => ({ saveBlock: jest.fn(async () => {}) }));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   getPendingResultAsync: jest.fn(),
@@ -72,9 +81,40 @@ async function pressButton(name) {
   await act(async () => fireEvent.press(button));
 }
 
+async function closeApp({ store }) {
+  screen.unmount();
+  await store.dispatch((_dispatch, _getState, { flushStorage }) => flushStorage());
+}
+
+/** Puts `MESSAGE` on the server, unread. Returns the mock of `chat.markRead`. */
+function storeUnreadMessage() {
+  backend.documents[`threads/${THREAD_ID}`] = THREAD;
+  backend.queries.threads = [THREAD];
+  backend.queries.messages = [MESSAGE];
+  backend.actions['chat.markRead'] = jest.fn();
+  return backend.actions['chat.markRead'];
+}
+
+function scrollMessageList(distanceToEnd) {
+  fireEvent.scroll(screen.getByLabelText('Mensajes del chat'), {
+    nativeEvent: {
+      contentSize: { width: 400, height: 3000 },
+      layoutMeasurement: { width: 400, height: 600 },
+      contentOffset: { x: 0, y: 2400 - distanceToEnd },
+    },
+  });
+}
+
+afterEach(() =>
+  act(() => {
+    onlineManager.setOnline(true);
+    DeviceEventEmitter.emit('keyboardDidHide');
+  }),
+);
+
 describe('inbox', () => {
   it('announces a thread with its unread count and last message', async () => {
-    backend.queries.threads = [THREAD];
+    storeUnreadMessage();
     await renderInApp(<InboxScreen />);
 
     expect(
@@ -84,17 +124,34 @@ describe('inbox', () => {
 });
 
 describe('thread', () => {
-  it('shows the unread marker and marks the messages as read', async () => {
-    backend.documents[`threads/${THREAD_ID}`] = THREAD;
-    backend.queries.messages = [MESSAGE];
-    AppState.currentState = 'active';
-    const markRead = (backend.actions['chat.markRead'] = jest.fn());
+  it('marks its messages as read', async () => {
+    const markRead = storeUnreadMessage();
+    await renderThread();
+
+    expect(markRead).toHaveBeenCalledWith({ threadId: THREAD_ID, lastSentAt: SENT_AT });
+  });
+
+  it('shows a marker at the first unread message', async () => {
+    storeUnreadMessage();
     await renderThread();
 
     expect(await screen.findByText('1 mensaje sin leer')).toBeOnTheScreen();
-    await waitFor(() =>
-      expect(markRead).toHaveBeenCalledWith({ threadId: THREAD_ID, lastSentAt: SENT_AT }),
-    );
+  });
+
+  it('marks nothing as read until the server has said where the marker goes', async () => {
+    const markRead = storeUnreadMessage();
+    backend.documents[`threads/${THREAD_ID}`] = PENDING;
+    await renderThread();
+
+    expect(markRead).not.toHaveBeenCalled();
+  });
+
+  it('does not look like a new thread when its history fails to load', async () => {
+    backend.queries.messages = new AppError('unreachable');
+    await renderThread();
+
+    expect(screen.getByRole('button', { name: 'Reintentar' })).toBeOnTheScreen();
+    expect(screen.queryByText('Pónganse de acuerdo')).toBeNull();
   });
 
   it("pins the pair's booking", async () => {
@@ -102,6 +159,26 @@ describe('thread', () => {
     await renderThread();
 
     expect(await screen.findByText(/^Hospedaje · /)).toBeOnTheScreen();
+  });
+
+  it('hides the pinned booking while the keyboard is open', async () => {
+    backend.queries.bookings = [buildBooking()];
+    await renderThread();
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 260 } }));
+
+    expect(screen.queryByText(/^Hospedaje · /)).toBeNull();
+  });
+
+  it('opens a photo that has not been uploaded', async () => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(PICKER_RESULT);
+    await renderThread();
+    await pressButton('Elegir fotos');
+    await pressButton('Enviar');
+
+    await pressButton('Ver foto');
+
+    expect(await screen.findByLabelText('Foto 1 de 1')).toBeOnTheScreen();
   });
 
   it('opens a photo in a viewer that zooms', async () => {
@@ -118,6 +195,31 @@ describe('thread', () => {
     await renderThread({ threadId: `${buildBooking().id}_${TEST_CAREGIVER_USER.id}` });
 
     expect(screen.getByText('No encontramos este chat')).toBeOnTheScreen();
+  });
+});
+
+describe('a message that arrives while the user reads earlier ones', () => {
+  async function receiveWhileScrolledUp() {
+    await renderThread();
+    scrollMessageList(1000);
+    const markRead = storeUnreadMessage();
+    await emitSnapshots();
+    return markRead;
+  }
+
+  it('is counted on the button that goes to the end', async () => {
+    await receiveWhileScrolledUp();
+
+    expect(screen.getByLabelText('Ir al último mensaje, 1 sin leer')).toBeOnTheScreen();
+  });
+
+  it('is marked as read only once the user scrolls to it', async () => {
+    const markRead = await receiveWhileScrolledUp();
+    expect(markRead).not.toHaveBeenCalled();
+
+    await act(async () => scrollMessageList(0));
+
+    expect(markRead).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -170,5 +272,90 @@ describe('after Android ended the app behind the camera', () => {
         { payload: { kind: 'servicePhoto', bookingId: 'booking' } },
       ]),
     );
+  });
+});
+
+describe('the thread menu', () => {
+  async function selectMenuOption(name) {
+    await renderThread();
+    await pressButton('Opciones del chat');
+    await pressButton(name);
+  }
+
+  it('blocks the other party only after a confirmation', async () => {
+    await selectMenuOption(/^Bloquear/);
+    expect(saveBlock).not.toHaveBeenCalled();
+
+    await pressButton('Bloquear');
+
+    expect(saveBlock).toHaveBeenCalledWith(TEST_USER.id, TEST_CAREGIVER_USER.id, true);
+  });
+
+  it('reports the thread with the chosen reason', async () => {
+    backend.actions['chat.reportThread'] = jest.fn();
+    await selectMenuOption(/^Reportar/);
+
+    await act(async () => fireEvent.press(screen.getByText('Spam o fraude')));
+    await pressButton('Enviar reporte');
+
+    expect(backend.actions['chat.reportThread']).toHaveBeenCalledWith({
+      threadId: THREAD_ID,
+      reason: 'spam',
+      comment: '',
+    });
+  });
+});
+
+describe('the toast for a new message', () => {
+  function useInboxToasts() {
+    useMessageToasts(useInbox().data);
+  }
+
+  async function receiveMessage(routeParams) {
+    await renderInApp(
+      <NavigationContainerRefContext value={{ getCurrentRoute: () => ({ params: routeParams }) }}>
+        <HookHost useHook={useInboxToasts} />
+      </NavigationContainerRefContext>,
+    );
+    storeUnreadMessage();
+    await emitSnapshots();
+  }
+
+  it('opens its thread', async () => {
+    await receiveMessage({});
+
+    await pressButton(/Ya comió/);
+
+    expect(mockOpenThread).toHaveBeenCalledWith(THREAD, THREAD.caregiver);
+  });
+
+  it('does not show while its thread is open', async () => {
+    await receiveMessage({ threadId: THREAD_ID });
+
+    expect(screen.queryByText(/Ya comió/)).toBeNull();
+  });
+});
+
+describe('after a restart', () => {
+  it('the composer still holds its draft', async () => {
+    const app = await renderThread();
+    fireEvent.changeText(screen.getByLabelText('Mensaje'), 'Llego a las 6');
+    await closeApp(app);
+
+    await renderThread();
+
+    expect(await screen.findByDisplayValue('Llego a las 6')).toBeOnTheScreen();
+  });
+
+  it('the inbox is readable with no connection, under a banner', async () => {
+    storeUnreadMessage();
+    await closeApp(await renderInApp(<InboxScreen />));
+    backend.queries.threads = PENDING;
+    onlineManager.setOnline(false);
+
+    await renderInApp(<InboxScreen />);
+
+    expect(await screen.findByText(/Ya comió/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Sin conexión\./)).toBeOnTheScreen();
   });
 });

@@ -14,6 +14,7 @@ import { LinkRow } from '../../../components/ui/LinkRow';
 import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
 import { useBooking } from '../../../hooks/booking/useBooking';
+import { useUnsentItems } from '../../../hooks/tracking/useUnsentItems';
 import { useUserId } from '../../../hooks/useCurrentUser';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { activeServiceText as text } from '../../../i18n/activeService';
@@ -32,6 +33,7 @@ export function ActiveServiceScreen({ route }: StaticScreenProps<{ bookingId: st
   const userId = useUserId();
   const now = useServerTime();
   const isEndQueued = useAppSelector((state) => state.tracking.endedBookingIds.includes(bookingId));
+  const unsentItems = useUnsentItems(bookingId);
 
   function renderFooter(booking: Booking) {
     if (booking.caregiverId !== userId) return null;
@@ -47,7 +49,12 @@ export function ActiveServiceScreen({ route }: StaticScreenProps<{ bookingId: st
 
     if (status === 'active' && !isCaregiver) return <LiveServiceLink booking={booking} />;
     if (!isCaregiver || (status !== 'paid' && status !== 'active')) {
-      return <InactiveService bookingId={bookingId} status={status} />;
+      return (
+        <>
+          <InactiveService bookingId={bookingId} status={status} />
+          <UnsentUpdates items={unsentItems} />
+        </>
+      );
     }
     if (isEndQueued) {
       return (
@@ -57,7 +64,7 @@ export function ActiveServiceScreen({ route }: StaticScreenProps<{ bookingId: st
             title={text.endQueuedTitle}
             text={text.endQueuedText(ownerName)}
           />
-          <UnsentUpdates bookingId={bookingId} />
+          <UnsentUpdates items={unsentItems} />
         </>
       );
     }

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { TONES } from '../../../components/ui/tones';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { activeServiceText } from '../../../i18n/activeService';
 import { readTrackerState } from '../../../services/tracking/trackerState';
@@ -20,6 +21,7 @@ const REFRESH_INTERVAL_MS = 3 * SECOND_MS;
 /** What the device is recording for `booking`, and how much of it is still unsent. */
 export function SharingStatus({ booking }: { booking: Booking }) {
   const now = useServerTime();
+  const isOnline = useIsOnline();
   const { mode, targets } = useAppSelector((state) => state.tracking.sharing);
   const { data: tracker } = useQuery({
     queryKey: ['trackerState'],
@@ -30,13 +32,15 @@ export function SharingStatus({ booking }: { booking: Booking }) {
   const isPausedByWalk = isStay(booking.service) && targets.some((target) => target.isWalk);
   const isSharing = mode !== 'unavailable' && !isPausedByWalk;
   const queuedCount = tracker?.queue.filter((entry) => entry.bookingId === booking.id).length ?? 0;
+  // Every point is queued while its upload is in flight, which is not a backlog.
+  const hasBacklog = queuedCount > (isOnline ? 1 : 0);
   const pointAge = tracker?.lastRecordedAt
     ? text.lastPoint(now - tracker.lastRecordedAt)
     : text.searching;
   const details = [
     isPausedByWalk && text.pausedByWalk,
     isSharing && pointAge,
-    queuedCount > 0 && text.queuedPoints(queuedCount),
+    hasBacklog && text.queuedPoints(queuedCount),
   ].filter(Boolean);
   const { className, color } = TONES[isSharing ? 'live' : 'neutral'];
 

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import type { Instant } from '../../../../domain/time';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Page } from '../../../components/ui/Page';
@@ -15,7 +16,7 @@ import { commonText } from '../../../i18n/common';
 import { selectOutboxMessages } from '../../../store/chat/selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { InboxRow } from '../components/InboxRow';
-import { buildInboxEntries } from '../inboxEntries';
+import { buildInboxEntries, type InboxEntry } from '../inboxEntries';
 
 // The most that `firestore.rules` lets one query return.
 const MAX_THREAD_LIMIT = 500;
@@ -37,14 +38,30 @@ function EmptyInbox() {
   );
 }
 
-export function InboxScreen() {
+/** Selects its own draft, so that typing in a thread does not render the whole inbox under it. */
+function InboxItem({ entry, now }: { entry: InboxEntry; now: Instant }) {
+  const { threadId } = entry;
   const navigation = useNavigation();
+  const draft = useAppSelector((state) => state.chat.drafts[threadId]);
+  return (
+    <View className="py-1.5">
+      <InboxRow
+        entry={entry}
+        draft={draft}
+        now={now}
+        onPress={() => navigation.navigate('Thread', { threadId })}
+      />
+    </View>
+  );
+}
+
+export function InboxScreen() {
   const userId = useUserId();
   const now = useServerTime();
   const [threadLimit, setThreadLimit] = useState(INBOX_PAGE_SIZE);
   const inbox = useInbox(threadLimit);
   const outboxMessages = useAppSelector(selectOutboxMessages);
-  const { drafts, counterparts } = useAppSelector((state) => state.chat);
+  const counterparts = useAppSelector((state) => state.chat.counterparts);
 
   const threads = inbox.data ?? [];
   const entries = buildInboxEntries({ userId, threads, outboxMessages, counterparts, now });
@@ -67,16 +84,7 @@ export function InboxScreen() {
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={loadMoreThreads}
             ListEmptyComponent={EmptyInbox}
-            renderItem={({ item }) => (
-              <View className="py-1.5">
-                <InboxRow
-                  entry={item}
-                  draft={drafts[item.threadId]}
-                  now={now}
-                  onPress={() => navigation.navigate('Thread', { threadId: item.threadId })}
-                />
-              </View>
-            )}
+            renderItem={({ item }) => <InboxItem entry={item} now={now} />}
           />
         )}
       </ResourceView>

@@ -16,7 +16,8 @@ import { trackingText } from '../../../i18n/tracking';
 import { FollowingMap } from '../components/FollowingMap';
 import { LiveSummary } from '../components/LiveSummary';
 import { MapWithPanel } from '../components/MapWithPanel';
-import { StaleWarning, TrackingModeNotice } from '../components/TrackingNotices';
+import { TrackingNotice } from '../components/TrackingNotice';
+import { selectTrackingNotice } from '../trackingNotice';
 
 interface LiveTrailProps {
   booking: Booking;
@@ -32,22 +33,28 @@ export function LiveTrail({ booking, serviceTime, now }: LiveTrailProps) {
 
   function renderTrail({ route, mode }: TrailRoute) {
     const freshness = getFreshness(route.lastPoint, serviceTime.startedAt, now);
+    const isStale = freshness === 'stale';
+    const isDisconnected = resource.error !== null;
     // While the listener is down, even a recent point may no longer be the latest.
-    const status = resource.error && freshness !== 'stale' ? 'disconnected' : freshness;
+    const status = isDisconnected && !isStale ? 'disconnected' : freshness;
+    const { service } = booking;
+    const noticeKind = selectTrackingNotice({ service, mode, isStale, isDisconnected });
 
     return (
       <MapWithPanel map={<FollowingMap route={route} status={status} areaPin={booking.area.pin} />}>
         <LiveSummary booking={booking} route={route} serviceTime={serviceTime} now={now}>
-          {party !== 'caregiver' && freshness === 'stale' && (
-            <StaleWarning
+          {party !== 'caregiver' && noticeKind && (
+            <TrackingNotice
+              kind={noticeKind}
               booking={booking}
-              onOpenChat={party && (() => openThread(booking, booking.caregiver))}
+              onOpenChat={
+                party === 'owner' && isStale ? () => openThread(booking, booking.caregiver) : null
+              }
             />
           )}
         </LiveSummary>
-        {party !== 'caregiver' && <TrackingModeNotice booking={booking} mode={mode} />}
         {/* A stay's feed grows for days, so its map reads none of it. */}
-        {isStay(booking.service) ? (
+        {isStay(service) ? (
           <LinkRow
             icon="images"
             title={trackingText.feed.title}

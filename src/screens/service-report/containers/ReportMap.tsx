@@ -10,9 +10,11 @@ import { useTrailRoute } from '../../../hooks/tracking/useTrailRoute';
 import { trackingText } from '../../../i18n/tracking';
 
 export function ReportMap({ booking }: { booking: Booking }) {
+  const resource = useTrailRoute(booking);
+  // The age of the saved copy is left out, since it would be read as the time of the last point.
   return (
     <ResourceView
-      resource={useTrailRoute(booking)}
+      resource={{ ...resource, updatedAt: null }}
       skeleton={<View className="h-72 rounded-2xl bg-muted" />}
     >
       {({ route }) =>

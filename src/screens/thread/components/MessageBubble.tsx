@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import { AppError } from '../../../../domain/errors';
 import { toTimeOfDay } from '../../../../domain/time';
 import { DeliveryIcon } from '../../../components/chat/DeliveryIcon';
+import { FailedItemActions } from '../../../components/chat/FailedItemActions';
 import { SharedDogCard } from '../../../components/chat/SharedDogCard';
 import { AppText } from '../../../components/ui/AppText';
-import { Button } from '../../../components/ui/Button';
 import { chatText } from '../../../i18n/chat';
-import { commonText } from '../../../i18n/common';
 import { describeError } from '../../../i18n/errors';
 import type { DisplayMessage } from '../../../store/chat/selectors';
 import { MessagePhoto } from './MessagePhoto';
@@ -18,21 +17,16 @@ const APPEARANCES = {
   failed: { className: 'border-danger bg-danger-tint', color: 'primary', detailColor: 'danger' },
 } as const;
 
-export interface MessageActions {
-  onOpenPhoto: (messageId: string) => void;
-  onRetry: (messageId: string) => void;
-  onDiscard: (messageId: string) => void;
-}
-
-interface MessageBubbleProps extends MessageActions {
+interface MessageBubbleProps {
   message: DisplayMessage;
   counterpartName: string;
   /** The last bubble of a run by one sender has a tail, and more space below it. */
   endsGroup: boolean;
+  onOpenPhoto: (messageId: string) => void;
 }
 
 export function MessageBubble(props: MessageBubbleProps) {
-  const { message, counterpartName, endsGroup, onOpenPhoto, onRetry, onDiscard } = props;
+  const { message, counterpartName, endsGroup, onOpenPhoto } = props;
   const { id, body, photo, dogCard, status, failure } = message;
 
   const ownAppearance = failure ? APPEARANCES.failed : APPEARANCES.own;
@@ -66,7 +60,9 @@ export function MessageBubble(props: MessageBubbleProps) {
             <AppText variant="detail" color={detailColor}>
               {time}
             </AppText>
-            {status && <DeliveryIcon status={status} color={detailColor} />}
+            {status && (
+              <DeliveryIcon status={status} color={status === 'read' ? 'read' : detailColor} />
+            )}
           </View>
         </View>
       </View>
@@ -81,20 +77,7 @@ export function MessageBubble(props: MessageBubbleProps) {
           >
             {`${chatText.status.failed}. ${describeError(new AppError(failure.code, failure.details))}`}
           </AppText>
-          <View className="flex-row gap-2 pb-1">
-            <Button
-              size="compact"
-              variant="dangerOutline"
-              label={chatText.message.discard}
-              onPress={() => onDiscard(id)}
-            />
-            <Button
-              size="compact"
-              variant="secondary"
-              label={commonText.retry}
-              onPress={() => onRetry(id)}
-            />
-          </View>
+          <FailedItemActions itemId={id} />
         </>
       )}
     </View>

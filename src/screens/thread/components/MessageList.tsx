@@ -1,14 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { Chip } from '../../../components/ui/Chip';
+import { CountBadge } from '../../../components/ui/CountBadge';
 import { IconButton } from '../../../components/ui/IconButton';
 import type { Tone } from '../../../components/ui/tones';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { chatText, formatChatDay } from '../../../i18n/chat';
 import type { ThreadRow } from '../threadRows';
-import { MessageBubble, type MessageActions } from './MessageBubble';
+import { MessageBubble } from './MessageBubble';
 
 // In viewport heights from the end. Within it the list follows new messages.
 const FOLLOW_THRESHOLD = 0.25;
@@ -22,14 +23,21 @@ const POSITION_OPTIONS = {
 };
 const LIST_PADDING = { paddingHorizontal: 16 };
 
-interface MessageListProps extends MessageActions {
+interface MessageListProps {
   rows: ThreadRow[];
+  /** By default the list opens at its end. */
+  initialIndex: number | undefined;
   counterpartName: string;
   /** The list scrolls to its end when this changes. */
   lastQueuedId: string | undefined;
   header: ReactElement;
   intro: ReactElement;
+  isAtEnd: boolean;
+  /** How many messages have arrived below the viewport. */
+  newMessageCount: number;
+  onIsAtEndChange: (isAtEnd: boolean) => void;
   onScrollNearStart: () => void;
+  onOpenPhoto: (messageId: string) => void;
 }
 
 function Separator({ label, tone }: { label: string; tone: Tone }) {
@@ -40,18 +48,21 @@ function Separator({ label, tone }: { label: string; tone: Tone }) {
   );
 }
 
-function findUnreadIndex(rows: ThreadRow[]): number | undefined {
-  const index = rows.findIndex(({ type }) => type === 'unread');
-  return index === -1 ? undefined : index;
-}
-
-export function MessageList(props: MessageListProps) {
-  const { rows, lastQueuedId, header, intro, onScrollNearStart, ...bubbleProps } = props;
+export function MessageList({
+  rows,
+  initialIndex,
+  lastQueuedId,
+  header,
+  intro,
+  isAtEnd,
+  newMessageCount,
+  onIsAtEndChange,
+  onScrollNearStart,
+  ...bubbleProps
+}: MessageListProps) {
   const now = useServerTime();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const previousOffset = useRef(0);
-  const [initialScrollIndex] = useState(() => findUnreadIndex(rows));
-  const [isAtEnd, setIsAtEnd] = useState(true);
 
   useEffect(() => {
     if (lastQueuedId) listRef.current?.scrollToEnd({ animated: false });
@@ -60,7 +71,7 @@ export function MessageList(props: MessageListProps) {
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsAtEnd(distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD);
+    onIsAtEndChange(distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD);
 
     // `onStartReached` would also fire when the thread opens at an early unread message.
     const isNearStart = contentOffset.y < layoutMeasurement.height * LOAD_OLDER_THRESHOLD;
@@ -94,7 +105,7 @@ export function MessageList(props: MessageListProps) {
         getItemType={({ type }) => type}
         ListHeaderComponent={header}
         contentContainerStyle={LIST_PADDING}
-        initialScrollIndex={initialScrollIndex}
+        initialScrollIndex={initialIndex}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
@@ -105,9 +116,12 @@ export function MessageList(props: MessageListProps) {
           <IconButton
             variant="floating"
             icon="chevron-down"
-            label={chatText.list.jumpToLatest}
+            label={chatText.list.jumpToLatest(newMessageCount)}
             onPress={() => listRef.current?.scrollToEnd({ animated: true })}
           />
+          <View aria-hidden className="pointer-events-none absolute -right-1 -top-2">
+            <CountBadge count={newMessageCount} />
+          </View>
         </View>
       )}
     </View>

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
-import { OutboxImage } from '../../../components/photos/OutboxImage';
+import { PhotoImage } from '../../../components/photos/PhotoImage';
 import { Chip } from '../../../components/ui/Chip';
-import { MediaImage } from '../../../components/ui/MediaImage';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { chatText } from '../../../i18n/chat';
@@ -19,26 +18,17 @@ interface MessagePhotoProps {
 
 export function MessagePhoto({ message, onOpen }: MessagePhotoProps) {
   const isOnline = useIsOnline();
-  const { id, photo, hasLocalPhoto, status } = message;
+  const { photo, status } = message;
   if (!photo) return null;
 
   const aspectRatio = Math.min(
     Math.max(photo.width / photo.height, MIN_ASPECT_RATIO),
     MAX_ASPECT_RATIO,
   );
-  const imageProps = { className: 'w-full rounded-xl', style: { aspectRatio } };
 
   return (
-    <Touchable
-      aria-label={photo.url ? chatText.message.openPhoto : chatText.message.queuedPhoto}
-      disabled={!photo.url}
-      onPress={onOpen}
-    >
-      {hasLocalPhoto ? (
-        <OutboxImage itemId={id} {...imageProps} />
-      ) : (
-        <MediaImage url={photo.url} {...imageProps} />
-      )}
+    <Touchable aria-label={chatText.message.openPhoto} onPress={onOpen}>
+      <PhotoImage photo={photo} className="w-full rounded-xl" style={{ aspectRatio }} />
       {status === 'queued' && (
         <View className="absolute left-2 top-2">
           <Chip

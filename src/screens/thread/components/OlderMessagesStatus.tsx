@@ -15,10 +15,11 @@ interface OlderMessagesStatusProps {
 function LoadControl({ isLoading, onLoad }: Omit<OlderMessagesStatusProps, 'hasOlder'>) {
   const isOnline = useIsOnline();
   if (isLoading) return <Spinner />;
-  if (isOnline)
+  if (isOnline) {
     return (
       <Button variant="text" size="compact" label={chatText.list.loadOlder} onPress={onLoad} />
     );
+  }
   return (
     <AppText variant="detail" color="secondary" className="text-center">
       {chatText.list.olderOffline}

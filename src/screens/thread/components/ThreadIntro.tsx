@@ -11,7 +11,8 @@ import { chatText } from '../../../i18n/chat';
 
 interface ThreadIntroProps {
   party: Party;
-  onChoosePrompt: (text: string) => void;
+  /** Null if the user cannot write. */
+  onChoosePrompt: ((text: string) => void) | null;
 }
 
 /** The start of every thread: what to agree on, and where to pay. */
@@ -19,26 +20,28 @@ export function ThreadIntro({ party, onChoosePrompt }: ThreadIntroProps) {
   const { title, text, payment, prompts } = chatText.intro;
   return (
     <View className="gap-3 pb-3">
-      <Card className="gap-1">
-        <AppText role="heading" aria-level={2} variant="heading">
-          {title}
-        </AppText>
-        <AppText variant="small" color="secondary">
-          {text}
-        </AppText>
-        <View className="mt-2 flex-row flex-wrap gap-2">
-          {CARE_TOPICS.map(({ topic, icon }) => (
-            <Touchable
-              key={topic}
-              onPress={() => onChoosePrompt(prompts[party][topic])}
-              className="grow items-center gap-1 rounded-xl border border-border p-2"
-            >
-              <Icon name={icon} color="brand" />
-              <AppText variant="detailStrong">{chatText.dogCard.topics[topic]}</AppText>
-            </Touchable>
-          ))}
-        </View>
-      </Card>
+      {onChoosePrompt && (
+        <Card className="gap-1">
+          <AppText role="heading" aria-level={2} variant="heading">
+            {title}
+          </AppText>
+          <AppText variant="small" color="secondary">
+            {text}
+          </AppText>
+          <View className="mt-2 flex-row flex-wrap gap-2">
+            {CARE_TOPICS.map(({ topic, icon }) => (
+              <Touchable
+                key={topic}
+                onPress={() => onChoosePrompt(prompts[party][topic])}
+                className="grow items-center gap-1 rounded-xl border border-border p-2"
+              >
+                <Icon name={icon} color="brand" />
+                <AppText variant="detailStrong">{chatText.dogCard.topics[topic]}</AppText>
+              </Touchable>
+            ))}
+          </View>
+        </Card>
+      )}
       <Notice icon="shield-checkmark" text={payment} />
     </View>
   );

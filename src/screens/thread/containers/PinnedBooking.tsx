@@ -10,6 +10,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Icon, SERVICE_ICONS } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useOpenBookings } from '../../../hooks/booking/useOpenBookings';
+import { useIsKeyboardVisible } from '../../../hooks/chat/useIsKeyboardVisible';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { commonText } from '../../../i18n/common';
 import { formatSchedule } from '../../../i18n/schedule';
@@ -18,12 +19,14 @@ import { formatSchedule } from '../../../i18n/schedule';
 export function PinnedBooking({ threadId, party }: { threadId: string; party: Party }) {
   const navigation = useNavigation();
   const now = useServerTime();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const bookings = (useOpenBookings(party).data ?? []).filter(
     (booking) => buildThreadId(booking) === threadId && isBookingOpen(booking, now),
   );
   const booking = bookings.find(({ status }) => status === 'active') ?? bookings[0];
 
-  if (!booking) return null;
+  // On a small phone, the keyboard and this banner would leave no room for the messages.
+  if (!booking || isKeyboardVisible) return null;
   if (booking.status === 'active') {
     return (
       <View className="p-2">
@@ -34,7 +37,7 @@ export function PinnedBooking({ threadId, party }: { threadId: string; party: Pa
   return (
     <Touchable
       onPress={() => navigation.navigate('Booking', { bookingId: booking.id }, { pop: true })}
-      className="flex-row items-center gap-3 border-b border-border bg-card px-5 py-2.5"
+      className="flex-row items-center gap-3 border-b border-border bg-card px-5 py-2.5 sm:rounded-b-2xl sm:border-x"
     >
       <Icon name={SERVICE_ICONS[booking.service]} color="brand" />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">

@@ -35,7 +35,7 @@ export function ThreadComposer({
         isPicking={composer.isPicking}
         onRemove={composer.detachPhoto}
       />
-      {!composer.canAttach && (
+      {composer.isAtPhotoLimit && (
         <AppText variant="detail" color="secondary">
           {text.photoLimit}
         </AppText>

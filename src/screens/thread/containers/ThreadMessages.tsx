@@ -1,29 +1,25 @@
 import { useState } from 'react';
-import { shallowEqual } from 'react-redux';
+import { View } from 'react-native';
 
-import type { MessageHistory } from '../../../../domain/chat/history';
-import { buildDogCard } from '../../../../domain/chat/message';
-import { listUnreadMessages } from '../../../../domain/chat/thread';
 import type { Party } from '../../../../domain/party';
-import { PhotoViewer, type ViewerPhoto } from '../../../components/photos/PhotoViewer';
+import { ErrorNotice } from '../../../components/ui/Notice';
 import { DataAgeLabel } from '../../../components/ui/ResourceView';
-import { useDogSharing } from '../../../hooks/chat/useDogSharing';
 import { useMessageHistory } from '../../../hooks/chat/useMessageHistory';
 import { useReadReceipt } from '../../../hooks/chat/useReadReceipt';
 import type { ThreadState } from '../../../hooks/chat/useThread';
 import { useUserId } from '../../../hooks/useCurrentUser';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { selectOutboxMessages } from '../../../store/chat/selectors';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { outboxItemDiscarded, outboxItemRetried } from '../../../store/outbox/slice';
-import { DogCardShortcuts } from '../components/DogCardShortcuts';
-import { HistoryError } from '../components/HistoryError';
+import { useAppSelector } from '../../../store/hooks';
 import { MessageList } from '../components/MessageList';
+import { MessagePhotoViewer } from '../components/MessagePhotoViewer';
 import { OlderMessagesStatus } from '../components/OlderMessagesStatus';
 import { ThreadIntro } from '../components/ThreadIntro';
 import { ThreadSkeleton } from '../components/ThreadSkeleton';
-import { buildThreadRows, mergeMessages } from '../threadRows';
+import { buildThreadRows, findFirstUnreadIndex, mergeMessages } from '../threadRows';
+import { DogCardShortcuts } from './DogCardShortcuts';
 
-interface ThreadMessagesProps extends Pick<ThreadState, 'thread' | 'unreadAtOpen'> {
+interface ThreadMessagesProps extends Omit<ThreadState, 'counterpart'> {
   threadId: string;
   party: Party;
   counterpartName: string;
@@ -31,64 +27,85 @@ interface ThreadMessagesProps extends Pick<ThreadState, 'thread' | 'unreadAtOpen
   onChoosePrompt: (text: string) => void;
 }
 
-export function ThreadMessages(props: ThreadMessagesProps) {
-  const { threadId, thread, unreadAtOpen, party, counterpartName, canSend, onChoosePrompt } = props;
+export function ThreadMessages({
+  threadId,
+  thread,
+  unreadMessages,
+  unreadAtOpen,
+  party,
+  counterpartName,
+  canSend,
+  onChoosePrompt,
+}: ThreadMessagesProps) {
   const userId = useUserId();
-  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
   const history = useMessageHistory(threadId);
-  const { dogs, shareDog } = useDogSharing(threadId, party);
   const outboxMessages = useAppSelector(selectOutboxMessages).filter(
     (message) => message.threadId === threadId,
   );
-  const [viewer, setViewer] = useState<{ photos: ViewerPhoto[]; initialIndex: number } | null>(
-    null,
+  const [viewedMessageId, setViewedMessageId] = useState<string | null>(null);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+
+  // A message that arrives below the viewport stays unread until the user scrolls to it.
+  const seenMessages = unreadMessages.filter(
+    (message) => isAtEnd || unreadAtOpen.some(({ id }) => id === message.id),
   );
-  useReadReceipt(threadId, listUnreadMessages(thread, party), history.data?.messages.at(-1));
+  useReadReceipt(threadId, seenMessages, history.data?.messages.at(-1));
 
   // With no history yet, what is in the outbox still shows.
-  const loaded: MessageHistory = history.data ?? {
-    messages: [],
-    hasOlder: Boolean(thread?.activity),
-  };
-  const messages = mergeMessages(loaded, outboxMessages, userId);
-  const lastQueuedId = messages.filter(({ status }) => status === 'queued').at(-1)?.id;
-  const unsharedDogs = dogs.filter(
-    (dog) => !messages.some(({ dogCard }) => shallowEqual(dogCard, buildDogCard(dog))),
-  );
-
-  function openPhoto(messageId: string): void {
-    const photos = messages.flatMap(({ id, photo, body }) =>
-      photo?.url ? [{ id, url: photo.url, caption: body }] : [],
-    );
-    setViewer({ photos, initialIndex: photos.findIndex(({ id }) => id === messageId) });
-  }
-
+  const loadedHistory = history.data ?? { messages: [], hasOlder: Boolean(thread?.activity) };
+  const messages = mergeMessages(loadedHistory, outboxMessages, userId);
+  const lastQueuedId = messages.findLast(({ status }) => status === 'queued')?.id;
   if (!history.data && !history.error && !lastQueuedId) return <ThreadSkeleton />;
+
+  // Offline, the page's banner gives the cause, and the user can still start a new thread.
+  const hasLoadFailed = !history.data && history.error !== null && isOnline;
+  const isStartLoaded = !loadedHistory.hasOlder && !hasLoadFailed;
+  const rows = buildThreadRows(messages, !isStartLoaded, unreadAtOpen);
+  const firstUnreadIndex = findFirstUnreadIndex(rows, unreadAtOpen);
+
   return (
     <>
       {history.error && history.updatedAt !== null && (
         <DataAgeLabel updatedAt={history.updatedAt} className="py-1.5" />
       )}
-      {!history.data && <HistoryError error={history.error} onRetry={history.retry} />}
+      {hasLoadFailed && (
+        <View className="p-4">
+          <ErrorNotice error={history.error} onRetry={history.retry} />
+        </View>
+      )}
       <MessageList
-        rows={buildThreadRows(messages, loaded.hasOlder, unreadAtOpen)}
+        // Unread messages can arrive after the saved page is shown. The list then reopens at them.
+        key={firstUnreadIndex === undefined ? 'end' : 'unread'}
+        rows={rows}
+        initialIndex={firstUnreadIndex}
         counterpartName={counterpartName}
         lastQueuedId={lastQueuedId}
         header={
           <OlderMessagesStatus
-            hasOlder={loaded.hasOlder}
-            isLoading={history.isLoadingOlder}
-            onLoad={history.data ? history.loadOlder : history.retry}
+            hasOlder={loadedHistory.hasOlder && !hasLoadFailed}
+            isLoading={history.isLoadingOlder || (!history.data && !history.error)}
+            onLoad={history.loadOlder}
           />
         }
-        intro={<ThreadIntro party={party} onChoosePrompt={onChoosePrompt} />}
+        intro={<ThreadIntro party={party} onChoosePrompt={canSend ? onChoosePrompt : null} />}
+        isAtEnd={isAtEnd}
+        newMessageCount={unreadMessages.length - seenMessages.length}
+        onIsAtEndChange={setIsAtEnd}
         onScrollNearStart={history.loadOlder}
-        onOpenPhoto={openPhoto}
-        onRetry={(messageId) => dispatch(outboxItemRetried(messageId))}
-        onDiscard={(messageId) => dispatch(outboxItemDiscarded(messageId))}
+        onOpenPhoto={setViewedMessageId}
       />
-      {canSend && !loaded.hasOlder && <DogCardShortcuts dogs={unsharedDogs} onShare={shareDog} />}
-      {viewer && <PhotoViewer {...viewer} onClose={() => setViewer(null)} />}
+      {canSend && isStartLoaded && (
+        <DogCardShortcuts threadId={threadId} party={party} messages={messages} />
+      )}
+      {viewedMessageId !== null && (
+        <MessagePhotoViewer
+          messages={messages}
+          initialMessageId={viewedMessageId}
+          counterpartName={counterpartName}
+          onClose={() => setViewedMessageId(null)}
+        />
+      )}
     </>
   );
 }

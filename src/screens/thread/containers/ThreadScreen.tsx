@@ -35,7 +35,7 @@ function ThreadPage({ partyIds, party }: { partyIds: PartyIds; party: Party }) {
   const otherParty = getOtherParty(party);
   const dispatch = useAppDispatch();
   const now = useServerTime();
-  const { thread, unreadAtOpen, counterpart } = useThread(partyIds, party);
+  const { thread, unreadMessages, unreadAtOpen, counterpart } = useThread(partyIds, party);
   const { isBlocked, setIsBlocked } = useBlock(getPartyId(partyIds, otherParty));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const inputRef = useRef<TextInput>(null);
@@ -80,6 +80,7 @@ function ThreadPage({ partyIds, party }: { partyIds: PartyIds; party: Party }) {
       <ThreadMessages
         threadId={threadId}
         thread={thread}
+        unreadMessages={unreadMessages}
         unreadAtOpen={unreadAtOpen}
         party={party}
         counterpartName={counterpartName}
