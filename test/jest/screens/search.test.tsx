@@ -54,7 +54,8 @@ async function renderWithSearch(element, { service = 'boarding', ...search } = {
 const renderSearch = (options) => renderWithSearch(<CaregiverSearchScreen />, options);
 
 async function pressByLabel(label) {
-  fireEvent.press(await screen.findByLabelText(label));
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(control));
 }
 
 describe('Buscar', () => {
