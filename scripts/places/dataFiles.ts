@@ -3,13 +3,16 @@ import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import * as z from 'zod';
 
-const numberSchema = z.union([
-  z.number(),
-  z
-    .string()
-    .regex(/^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i, 'Expected a decimal number')
-    .transform(Number),
-]);
+const numberSchema = z.union(
+  [
+    z.number(),
+    z
+      .string()
+      .regex(/^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i)
+      .transform(Number),
+  ],
+  'Expected a number such as 12 or -99.15',
+);
 
 // The ranges are wide enough for central Mexico, and catch swapped or projected coordinates.
 const latSchema = z.number().min(17).max(22);
@@ -21,7 +24,7 @@ export const integerSchema = numberSchema.pipe(z.int());
 /** A five-digit key. Restores the leading zero that a spreadsheet drops. */
 export const fiveDigitSchema = z.coerce
   .string()
-  .regex(/^\d{4,5}$/)
+  .regex(/^\d{4,5}$/, 'Expected five digits')
   .transform((digits) => digits.padStart(5, '0'));
 
 const lineSchema = z.array(z.tuple([lngSchema, latSchema], z.number())).min(2);

@@ -38,7 +38,7 @@ test.each([
     STATIONS_CSV.replace('lat,lng', 'lng,lat'),
     /stations\.csv: line 2, lat=-99.156/,
   ],
-  ['an empty coordinate', STATIONS_CSV.replace('19.395', ''), /line 2, lat=""/],
+  ['an empty coordinate', STATIONS_CSV.replace('19.395', ''), /line 2, lat="": Expected a number/],
   ['a missing column', STATIONS_CSV.replace('system', 'sistema'), /lacks the columns system/],
   ['no content', '', /no rows/],
   ['another encoding', Buffer.from(STATIONS_CSV.replace('Hueso', 'Peñón'), 'latin1'), /utf-8/],

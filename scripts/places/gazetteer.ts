@@ -15,6 +15,8 @@ import { mergeNeighborhoods, NEIGHBORHOOD_RADIUS_M, toAreaFeature } from './neig
 import { calculatePolygonBounds, shortenStreetName } from './shapes';
 
 const MAIN_ROAD_CLASSES = ['motorway', 'trunk', 'primary'];
+// Not in `Eje 4 Sur` or `División del Norte`, where the direction is part of the name.
+const DIRECTION_SUFFIX_PATTERN = /(?<!\d| del) (?:Norte|Sur|Centro|Oriente|Poniente)$/;
 
 function formatPostalCodeLabel(postalCode: string, neighborhood: string | null | undefined) {
   return neighborhood ? `${neighborhood}, CP ${postalCode}` : `CP ${postalCode}`;
@@ -38,6 +40,18 @@ function compilePostalCodes(table: BuiltInTable, pack: DataPack, locatePoint: Lo
   return [...packFeatures, ...builtInFeatures];
 }
 
+function listStreetNames(street: DataPack['streets'][number]): string[] {
+  const { name, ref } = street;
+  const names = [name];
+  // People say `Xola`, `Eje 4 Sur` or both, but never a highway's route number.
+  if (/^eje /i.test(ref)) names.push(ref, `${ref} ${name}`);
+  // They also say `Insurgentes` for `Insurgentes Sur`.
+  if (MAIN_ROAD_CLASSES.includes(street.class) && DIRECTION_SUFFIX_PATTERN.test(name)) {
+    names.push(name.replace(DIRECTION_SUFFIX_PATTERN, ''));
+  }
+  return names;
+}
+
 function compilePackStreets(pack: DataPack): StreetFeature[] {
   const houseNumbersByStreet = new Map<number, HouseNumber[]>();
   for (const { street_id, ...houseNumber } of pack.houseNumbers) {
@@ -48,12 +62,10 @@ function compilePackStreets(pack: DataPack): StreetFeature[] {
 
   return pack.streets.map((row) => {
     const paths = row.lines.split(' ');
-    // People say `Xola`, `Eje 4 Sur` or both, but never a highway's route number.
-    const routeNames = /^eje /i.test(row.ref) ? [row.ref, `${row.ref} ${row.name}`] : [];
     return {
       kind: 'street',
       label: shortenStreetName(row.name),
-      names: [row.name, ...routeNames],
+      names: listStreetNames(row),
       borough: row.borough_id,
       bounds: calculateBounds(paths.flatMap(decodePath)),
       isProminent: MAIN_ROAD_CLASSES.includes(row.class),

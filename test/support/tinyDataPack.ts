@@ -59,12 +59,17 @@ export const TINY_PACK_FILES = {
     `4,Calle Toluca,,minor,09015,${encodeParallel(19.425, -99.17, -99.165)}`,
     `5,Calle Dálmata,,minor,09014,${encodeMeridian(-99.159, 19.37, 19.39)}`,
     `6,Calle 5,,minor,09014,${encodeParallel(19.372, -99.155, -99.151)}`,
+    `7,Avenida Galgos Sur,,primary,09014,${encodeMeridian(-99.145, 19.361, 19.369)}`,
+    `8,Calle Galgos,,minor,09014,${encodeParallel(19.365, -99.178, -99.174)}`,
+    `9,Calle Mastín,,minor,09014,${encodeParallel(19.362, -99.16, -99.15)}`,
+    `10,Avenida Mastín,,primary,09015,${encodeParallel(19.41, -99.17, -99.16)}`,
   ].join('\n'),
   'house-numbers-osm.csv': [
     'street_id,number,lat,lng',
     '1,100,19.372,-99.16',
     '1,200,19.375,-99.16',
     '1,300,19.378,-99.16',
+    '9,1130,19.362,-99.155',
     // Wrong on purpose: it belongs near latitude 19.3766.
     '1,255,19.389,-99.16',
   ].join('\n'),

@@ -21,7 +21,6 @@ interface FeatureBase {
 
 export interface StreetFeature extends FeatureBase {
   kind: 'street';
-
   /** Encoded polylines. */
   paths: string[];
   /** Sparse, and some are wrong. */

@@ -1,6 +1,6 @@
 import type { StreetFeature } from '../types';
 import { findCornerCandidates } from './corners';
-import { gatherEvidence, type HouseNumberIndex } from './houseNumbers';
+import { gatherEvidence, MIN_DISTINCTIVE_NUMBER, type HouseNumberIndex } from './houseNumbers';
 import {
   interpretQuery,
   type Candidate,
@@ -13,7 +13,15 @@ const SHORTLIST_SIZE = 14;
 // Longer, since a street ranks without its cross street until its corner is found.
 const CORNER_SHORTLIST_SIZE = 40;
 const MAX_NUMBER_BONUS = 0.2;
+const MAX_DISTINCTIVE_NUMBER_BONUS = 0.8;
 const HALF_BONUS_EVIDENCE = 3;
+
+/** Favors, among streets of one name, the one whose known numbers fit `houseNumber`. */
+function calculateNumberBonus(houseNumber: number, evidenceScore: number): number {
+  const maxBonus =
+    houseNumber < MIN_DISTINCTIVE_NUMBER ? MAX_NUMBER_BONUS : MAX_DISTINCTIVE_NUMBER_BONUS;
+  return (maxBonus * evidenceScore) / (evidenceScore + HALF_BONUS_EVIDENCE);
+}
 
 function locateOnStreet(
   query: MatchedQuery,
@@ -29,8 +37,7 @@ function locateOnStreet(
   if (!point) return null;
 
   const interpretation = interpretQuery(query, base, point);
-  const evidenceScore = evidence?.scorePoint(point) ?? 0;
-  const bonus = (MAX_NUMBER_BONUS * evidenceScore) / (evidenceScore + HALF_BONUS_EVIDENCE);
+  const bonus = calculateNumberBonus(houseNumber ?? 0, evidence?.scorePoint(point) ?? 0);
   const numberPrefix = /\d( .)?$/.test(street.label) ? ' No. ' : ' ';
   const isNumberConfirmed = evidence?.confirmsPoint(point);
   return {

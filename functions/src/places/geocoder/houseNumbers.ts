@@ -10,8 +10,9 @@ const MIN_SPREAD_M = 30;
 const OUTLIER_SPREAD_M = 3000;
 const MAX_LOCATED_NUMBER_GAP = 100;
 
-// Low numbers occur on every street, so they say nothing about a position.
-const MIN_GRID_NUMBER = 200;
+/** Lower numbers occur on nearly every street, so they identify neither a street nor a block. */
+export const MIN_DISTINCTIVE_NUMBER = 200;
+
 const GRID_NUMBER_GAP = 25;
 const GRID_RADIUS_M = 300;
 const GRID_VOTE_WEIGHT = 3;
@@ -41,7 +42,7 @@ export function createHouseNumberIndex(features: readonly Feature[]): HouseNumbe
 
 /** Returns similar numbers on streets around `street`: parallel streets of a grid count alike. */
 function findGridNumbers(index: HouseNumberIndex, street: StreetFeature, number: number) {
-  if (number < MIN_GRID_NUMBER) return [];
+  if (number < MIN_DISTINCTIVE_NUMBER) return [];
 
   const gridNumbers: HouseNumber[] = [];
   for (let similar = number - GRID_NUMBER_GAP; similar <= number + GRID_NUMBER_GAP; similar += 1) {

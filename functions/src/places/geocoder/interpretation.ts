@@ -10,7 +10,7 @@ import {
   type Support,
 } from './context';
 import { EXACT_QUALITY, type NameMatch, type WeightedToken } from './matches';
-import { hasOverlap, isHouseNumber, type Span } from './query';
+import { extendToPhrase, hasOverlap, isHouseNumber, type Span } from './query';
 
 // Priors decide between names that match about equally well.
 const KIND_PRIORS: Record<Feature['kind'], number> = {
@@ -85,10 +85,12 @@ export function interpretQuery(
   let score = match.score + calculatePrior(feature);
   let houseNumber: number | null = null;
 
-  const nextToken = query.tokens[match.end];
+  // The typed name can be longer than the map's, as `Cervantes Saavedra 303` for `Cervantes`.
+  const numberIndex = extendToPhrase(query.tokens, match).end;
+  const nextToken = query.tokens[numberIndex];
   if (feature.kind === 'street' && nextToken && isHouseNumber(nextToken)) {
     houseNumber = Number(nextToken.term);
-    spans.push({ start: match.end, end: match.end + 1 });
+    spans.push({ start: numberIndex, end: numberIndex + 1 });
     score += nextToken.weight * match.quality;
   }
   if (crossMatch) {

@@ -12,7 +12,7 @@ const JOINED_WORDS_SIMILARITY = 0.9;
 /** Lets a name of common words, such as `Santa Fe`, count when it is all that a phrase says. */
 const WHOLE_PHRASE_BONUS = 0.3;
 /** A match this much worse than another reading of the same words is dropped. */
-const MIN_RIVAL_SCORE_RATIO = 0.5;
+const MIN_RIVAL_SCORE_RATIO = 0.42;
 
 export interface WeightedToken extends Token {
   weight: number;

@@ -6,7 +6,7 @@ import { KIND_HINTS, STOP_WORDS, type KindHint } from './vocabulary';
 const MAX_TOKEN_COUNT = 24;
 
 const CITY_PATTERN =
-  /\b(?:(?:ciudad|cd)\.? de mexico|cd\.? ?mx|(?:mexico )?d\.? ?f|distrito federal)\b/g;
+  /\b(?:(?:ciudad|cdad|cd)\.? de mexico|mexico city|cd\.? ?mx|(?:mexico )?d\.? ?f|distrito federal)\b/g;
 const STATE_OR_COUNTRY_PATTERN =
   /\b(?:estado|edo)\.? ?(?:de )?mex(?:ico)?\b|(?<=,) ?(?:mexico|mex|mx)\.? ?(?=,|$)/g;
 // Apartment, floor, block and lot, with their values, and "sin número".
@@ -14,6 +14,12 @@ const UNIT_PATTERN =
   /\b(?:(?<!circuito |cto\.? )interior|int|departamento|depto|dpto|depa?|piso|edificio|edif|local|manzana|mza?|lote|lte?)(?:[ .#-]*[a-z]?-?\d+(?:-?[a-z])?|[ .-]+[a-z])\b|\b[ml][.-]\d+|\bs\/n\b|\bsin numero\b/g;
 // Only its period tells `Del.` from the word `del`.
 const BOROUGH_ABBREVIATION_PATTERN = /\bdel\./g;
+// Map apps write `C. Durango` and `P.º de la Reforma`.
+const STREET_ABBREVIATION_PATTERN = /^c\. (?!p\b)/;
+const PASEO_ABBREVIATION_PATTERN = /\bp\.o\b/g;
+const THOUSANDS_SEPARATOR_PATTERN = /(?<=\b\d),(?=\d{3}\b)/g;
+// The first comma of `Uxmal, 350, Narvarte`.
+const HOUSE_NUMBER_COMMA_PATTERN = /(?<=^[^,\d]+),(?= ?\d{1,4} ?(?:,|$))/;
 const POSTAL_CODE_PATTERN = /(?:\bc\.? ?p|\bcodigo postal)[ .:]*(\d{4,5})\b|\b(\d{5})\b/g;
 const NUMBER_SIGN_PATTERN = /(?:\b(?:numero|num|nro|no|n)|#)[^a-z0-9,]*(?=\d)/g;
 const STREET_SEPARATOR_PATTERN = / (?:y|con) (?=[a-z])|&|\/|(?<=[a-z]{2}) ?- ?(?=[a-z]{2})/g;
@@ -65,6 +71,10 @@ function tokenizeClause(clause: string): Token[] {
 export function parseQuery(text: string): Query {
   const foldedText = foldText(text);
   const clauses = foldedText
+    .replace(STREET_ABBREVIATION_PATTERN, 'calle ')
+    .replace(PASEO_ABBREVIATION_PATTERN, 'paseo')
+    .replace(THOUSANDS_SEPARATOR_PATTERN, '')
+    .replace(HOUSE_NUMBER_COMMA_PATTERN, ' ')
     .replace(CITY_PATTERN, ',')
     .replace(STATE_OR_COUNTRY_PATTERN, ',')
     .replace(UNIT_PATTERN, ',')

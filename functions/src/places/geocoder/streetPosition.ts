@@ -5,6 +5,7 @@ import { estimateAreaGapM } from './context';
 import type { HouseNumberEvidence } from './houseNumbers';
 
 const SAMPLE_SPACING_M = 20;
+const AVERAGING_RADIUS_M = 1000;
 // In the units of a house number's evidence.
 const COST_PER_METER_OUTSIDE_AREA = 0.01;
 const COST_PER_METER_FROM_MIDDLE = 0.0005;
@@ -25,16 +26,22 @@ export function sampleStreet(street: StreetFeature): Coordinates[] {
   return samples;
 }
 
-function calculateCentroid(points: readonly Coordinates[]): Coordinates {
-  return {
-    lat: points.reduce((sum, point) => sum + point.lat, 0) / points.length,
-    lng: points.reduce((sum, point) => sum + point.lng, 0) / points.length,
-  };
+function calculateCentroid(
+  samples: readonly { point: Coordinates; weight?: number }[],
+): Coordinates {
+  const sum = { lat: 0, lng: 0, weight: 0 };
+  for (const { point, weight = 1 } of samples) {
+    sum.lat += point.lat * weight;
+    sum.lng += point.lng * weight;
+    sum.weight += weight;
+  }
+  return { lat: sum.lat / sum.weight, lng: sum.lng / sum.weight };
 }
 
 /**
- * Returns the likeliest point of `street`, given the area and the house number that were typed.
- * With no evidence, that is the middle of the part in the area.
+ * Estimates the address's point on `street`, given the area and the house number that were typed:
+ * the likelihood-weighted mean around the likeliest point. With no evidence, that is the middle of
+ * the part in the area.
  */
 export function findStreetPoint(
   street: StreetFeature,
@@ -46,15 +53,22 @@ export function findStreetPoint(
     gapM: area ? estimateAreaGapM(area, point) : 0,
   }));
   const minGapM = findMinimum(samples, ({ gapM }) => gapM)?.gapM;
-  const middle = calculateCentroid(
-    samples.filter(({ gapM }) => gapM === minGapM).map(({ point }) => point),
-  );
+  const middle = calculateCentroid(samples.filter(({ gapM }) => gapM === minGapM));
 
-  return findMinimum(
-    samples,
-    ({ point, gapM }) =>
+  const scoredSamples = samples.map(({ point, gapM }) => ({
+    point,
+    cost:
       gapM * COST_PER_METER_OUTSIDE_AREA +
       estimateDistanceM(point, middle) * COST_PER_METER_FROM_MIDDLE -
       (evidence?.scorePoint(point) ?? 0),
-  )?.point;
+  }));
+  const likeliest = findMinimum(scoredSamples, ({ cost }) => cost);
+  if (!likeliest) return undefined;
+
+  const mean = calculateCentroid(
+    scoredSamples
+      .filter(({ point }) => estimateDistanceM(point, likeliest.point) <= AVERAGING_RADIUS_M)
+      .map(({ point, cost }) => ({ point, weight: Math.exp(likeliest.cost - cost) })),
+  );
+  return findMinimum(samples, ({ point }) => estimateDistanceM(point, mean))?.point;
 }
