@@ -54,7 +54,7 @@ export async function createUser(
     phone: options.phone ?? '55 1234 5678',
     photoUrl: await uploadIllustration(server, user.id, {
       kind: 'portrait',
-      variant: options.variant,
+      variant: options.variant ?? 3,
     }),
     home: options.home ?? ADDRESSES.narvarte,
     roles: options.roles ?? ['owner'],
@@ -85,7 +85,7 @@ export async function createOperator(
   server: LocalServer,
   options: UserOptions = {},
 ): Promise<UserClient> {
-  const user = await createUser(server, { name: 'Olivia Paredes', variant: 2, ...options });
+  const user = await createUser(server, { name: 'Olivia Paredes', variant: 5, ...options });
   await setOperatorRole(server.context, user.id, true);
   return user;
 }

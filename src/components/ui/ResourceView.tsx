@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Instant } from '../../../domain/time';
@@ -10,6 +10,9 @@ import { ErrorState } from './EmptyState';
 import { Icon } from './Icon';
 import { Skeleton } from './Skeleton';
 
+/** True inside a `ResourceView` that already shows its data's age. */
+const IsAgeShownContext = createContext(false);
+
 export function DataAgeLabel({
   updatedAt,
   className = '',
@@ -18,6 +21,9 @@ export function DataAgeLabel({
   className?: string;
 }) {
   const now = useServerTime();
+  const isAgeShownAbove = useContext(IsAgeShownContext);
+  if (isAgeShownAbove) return null;
+
   return (
     <View className={`flex-row items-center justify-center gap-1.5 ${className}`}>
       <Icon name="time-outline" size={14} />
@@ -44,6 +50,9 @@ export function ResourceView<Data>({
   children,
 }: ResourceViewProps<Data>) {
   const { data, error, updatedAt, retry } = resource;
+  const isAgeShownAbove = useContext(IsAgeShownContext);
+  const isStale = Boolean(error) && updatedAt !== null;
+
   if (data === undefined) {
     return (
       <View className={padded ? 'p-5' : ''}>
@@ -53,10 +62,8 @@ export function ResourceView<Data>({
   }
   return (
     <>
-      {error && updatedAt !== null && (
-        <DataAgeLabel updatedAt={updatedAt} className={padded ? 'pt-3' : ''} />
-      )}
-      {children(data)}
+      {isStale && <DataAgeLabel updatedAt={updatedAt} className={padded ? 'pt-3' : ''} />}
+      <IsAgeShownContext value={isAgeShownAbove || isStale}>{children(data)}</IsAgeShownContext>
     </>
   );
 }

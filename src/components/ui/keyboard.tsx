@@ -67,8 +67,9 @@ export function SheetScrollView({ children }: PropsWithChildren) {
       contentRef.current,
       (_x, y, _width, height) => {
         const offset = Math.min(y, y + height + SHEET_FIELD_MARGIN - viewportHeight);
-        if (offset > scrollOffsetRef.current)
+        if (offset > scrollOffsetRef.current) {
           scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+        }
       },
     );
   }
