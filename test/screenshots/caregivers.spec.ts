@@ -90,6 +90,7 @@ test('caregiver onboarding', async ({ server, openApp }) => {
 test('Hoy and Calendario', async ({ server, openApp }) => {
   const page = await openApp(await createBookedCaregiver(server));
   await expect(page.getByText('Media pastilla')).toBeVisible();
+  await expect(page.getByText('$3,800')).toBeVisible();
   await captureScreen(page, 'today', { isCore: true });
 
   await page.getByRole('tab', { name: 'Calendario' }).click();

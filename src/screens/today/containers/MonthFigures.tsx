@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { Rating } from '../../../../domain/review';
 import type { Day } from '../../../../domain/time';
@@ -25,13 +25,19 @@ function Figure({ label, value = '—' }: { label: string; value?: string | numb
 export function MonthFigures({ rating, today }: { rating: Rating; today: Day }) {
   const { data: month } = useActionQuery('bookings.getMonthEarnings', {}, { persist: true });
   return (
-    <View className="flex-row flex-wrap gap-2">
+    // With large text the row scrolls, because a second row would crowd out a small screen.
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName="grow gap-2"
+    >
       <Figure label={text.earnings(today)} value={month && formatMoneyShort(month.earningsCents)} />
       <Figure label={text.bookings(month?.bookingCount)} value={month?.bookingCount} />
       <Figure
         label={text.rating}
         value={rating.ratingCount > 0 ? rating.ratingAvg.toFixed(1) : undefined}
       />
-    </View>
+    </ScrollView>
   );
 }
