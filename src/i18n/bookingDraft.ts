@@ -25,7 +25,7 @@ export const summaryText = {
   confirm: 'Confirmar solicitud',
   calculating: 'Calculando el precio…',
   needsConnection: 'Necesitas conexión a internet para reservar.',
-  noChargeYet: (name: string) => `No pagas nada hasta que ${name} acepte.`,
+  noChargeYet: 'No pagas nada hasta que acepten tu solicitud.',
   priceChanged: (total: string) =>
     `El precio cambió y ahora es de ${total}. Confirma de nuevo si estás de acuerdo.`,
   duplicate: 'Ya enviaste esta solicitud.',

@@ -1,11 +1,22 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useController } from 'react-hook-form';
 
+import type { ActionInput } from '../../../domain/contract';
 import { reviewSchema } from '../../../domain/contract/bookings';
+import { getErrorCode } from '../../../domain/errors';
 import { reviewText } from '../../i18n/bookingFeedback';
-import { useActionMutation } from '../useActionMutation';
+import { callAction } from '../../services/actions';
 import { useToast } from '../useToast';
 import { useZodForm } from '../useZodForm';
+
+async function sendReview(input: ActionInput<'bookings.submitReview'>): Promise<void> {
+  try {
+    await callAction('bookings.submitReview', input);
+  } catch (error) {
+    // After a double tap or a lost reply, the earlier call has stored the review.
+    if (getErrorCode(error) !== 'alreadyReviewed') throw error;
+  }
+}
 
 /** `stars` is 0 until the user picks one. */
 export function useReviewForm(bookingId: string) {
@@ -14,7 +25,8 @@ export function useReviewForm(bookingId: string) {
   const { control, handleSubmit, formState } = useZodForm(reviewSchema, { stars: 0, comment: '' });
   const { field: starsField } = useController({ control, name: 'stars' });
 
-  const submission = useActionMutation('bookings.submitReview', {
+  const submission = useMutation({
+    mutationFn: sendReview,
     onSuccess() {
       showToast({ text: reviewText.sent });
       void queryClient.invalidateQueries({ queryKey: ['caregivers.getPublicProfile'] });

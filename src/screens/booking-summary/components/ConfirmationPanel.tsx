@@ -6,7 +6,6 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { ErrorNotice, Notice } from '../../../components/ui/Notice';
 import { summaryText } from '../../../i18n/bookingDraft';
-import { getFirstName } from '../../../i18n/bookingStatus';
 import { formatMoneyTotal } from '../../../i18n/format';
 
 interface ConfirmationPanelProps {
@@ -39,10 +38,12 @@ export function ConfirmationPanel({
       )}
       {quote && (
         <View accessible className="flex-row items-center gap-3">
-          <AppText variant="detail" color="secondary" numberOfLines={3} className="flex-1">
-            {summaryText.noChargeYet(getFirstName(quote.caregiver))}
+          <AppText variant="detail" color="secondary" className="flex-1">
+            {summaryText.noChargeYet}
           </AppText>
-          <AppText variant="heading">{formatMoneyTotal(quote.totalCents)}</AppText>
+          <AppText variant="heading" className="max-w-[60%] text-right">
+            {formatMoneyTotal(quote.totalCents)}
+          </AppText>
         </View>
       )}
       <Button

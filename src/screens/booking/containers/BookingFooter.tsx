@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { findNextAction } from '../../../../domain/bookingFlow/nextAction';
 import { toSelection } from '../../../../domain/bookingFlow/selection';
+import type { Incident } from '../../../../domain/incident';
 import type { BookingViewProps } from '../../../components/booking/BookingLoader';
 import { RequestResponseButtons } from '../../../components/booking/RequestResponseButtons';
 import { Button } from '../../../components/ui/Button';
@@ -14,11 +15,12 @@ import { draftUpdated } from '../../../store/booking/draft';
 import { useAppDispatch } from '../../../store/hooks';
 
 interface BookingFooterProps extends BookingViewProps {
+  reports: Incident[];
   onOpenChat: () => void;
 }
 
 /** The party's next action, or the chat if there is none. */
-export function BookingFooter({ booking, party, now, onOpenChat }: BookingFooterProps) {
+export function BookingFooter({ booking, party, now, reports, onOpenChat }: BookingFooterProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { exitToOwnerTab } = useBookingNavigation();
@@ -26,7 +28,11 @@ export function BookingFooter({ booking, party, now, onOpenChat }: BookingFooter
 
   const action = findNextAction(booking, party, now);
   if (action === 'respond') return <RequestResponseButtons booking={booking} />;
-  if (action === null) {
+
+  const isNoShowReported = reports.some(
+    ({ kind, status }) => kind === 'noShow' && status === 'open',
+  );
+  if (action === null || (action === 'reportNoShow' && isNoShowReported)) {
     return (
       <Button icon="chatbubble-outline" label={bookingText.sendMessage} onPress={onOpenChat} />
     );

@@ -16,19 +16,21 @@ import { useOpenThread } from '../../../hooks/chat/useOpenThread';
 import { bookingText } from '../../../i18n/booking';
 import { careCardText } from '../../../i18n/bookingCare';
 import { Earnings } from '../components/Earnings';
+import { ProblemReports } from '../components/ProblemReports';
 import { StatusCard } from '../components/StatusCard';
 import { BookingFacts } from './BookingFacts';
 import { BookingFooter } from './BookingFooter';
 import { BookingReviews } from './BookingReviews';
-import { ProblemReports } from './ProblemReports';
 import { Receipt } from './Receipt';
 import { SecondaryActions } from './SecondaryActions';
+import { useProblemReports } from './useProblemReports';
 
 function BookingPage({ staleSince, ...view }: BookingPageProps) {
   const navigation = useNavigation();
   const openThread = useOpenThread();
   const { booking, party, now } = view;
   const { id: bookingId, caregiverId } = booking;
+  const reports = useProblemReports(booking, party);
   const status = getEffectiveStatus(booking, now);
   const isOwner = party === 'owner';
   const openChat = () => openThread(booking, isOwner ? booking.caregiver : booking.owner);
@@ -37,7 +39,7 @@ function BookingPage({ staleSince, ...view }: BookingPageProps) {
     <Page
       title={bookingText.title}
       subtitle={booking.reference}
-      footer={<BookingFooter {...view} onOpenChat={openChat} />}
+      footer={<BookingFooter {...view} reports={reports} onOpenChat={openChat} />}
     >
       {staleSince !== null && <DataAgeLabel updatedAt={staleSince} />}
       <LiveServiceLink booking={booking} />
@@ -46,7 +48,7 @@ function BookingPage({ staleSince, ...view }: BookingPageProps) {
         onOpenChat={openChat}
         onOpenProfile={() => navigation.navigate('Caregiver', { caregiverId })}
       />
-      {isOwner && booking.paymentId !== null && <ProblemReports booking={booking} />}
+      <ProblemReports reports={reports} />
       {status === 'completed' && (
         <LinkRow
           icon="document-text"

@@ -1,13 +1,10 @@
-import type { Booking } from '../../../../domain/booking';
+import type { Incident } from '../../../../domain/incident';
 import { Notice } from '../../../components/ui/Notice';
-import { useListener } from '../../../hooks/useListener';
 import { problemText } from '../../../i18n/bookingFeedback';
 import { formatDateTime } from '../../../i18n/format';
-import { createProblemReportsSource } from '../../../services/bookings';
 
-/** The status of each problem that the owner has reported on `booking`. */
-export function ProblemReports({ booking }: { booking: Booking }) {
-  const { data: reports = [] } = useListener(createProblemReportsSource(booking));
+/** The status of each problem that the owner has reported. */
+export function ProblemReports({ reports }: { reports: Incident[] }) {
   return reports.map(({ id, status, createdAt }) => (
     <Notice
       key={id}
