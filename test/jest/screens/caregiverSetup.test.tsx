@@ -9,7 +9,7 @@ import { IdentityStepScreen } from '../../../src/screens/caregiver-setup/contain
 import { PledgeStepScreen } from '../../../src/screens/caregiver-setup/containers/PledgeStepScreen';
 import { PreviewScreen } from '../../../src/screens/caregiver-setup/containers/PreviewScreen';
 import { ServicesStepScreen } from '../../../src/screens/caregiver-setup/containers/ServicesStepScreen';
-import { backend } from '../backend';
+import { backend, emitSnapshots } from '../backend';
 import { TEST_CAREGIVER_USER } from '../builders';
 import { renderInApp } from '../render';
 import { serveCaregiver } from './caregiverBackend';
@@ -169,4 +169,20 @@ describe('the preview', () => {
     expect(await screen.findByText('Beto R.')).toBeTruthy();
     expect(screen.getByText('Ana L.')).toBeTruthy();
   });
+});
+
+test('saving one rate keeps a change that another device made to the others', async () => {
+  const saveServices = jest.fn(() => new Promise(() => {}));
+  backend.actions['caregivers.saveServices'] = saveServices;
+  await renderSetup(<ServicesStepScreen />, 'approved');
+  fireEvent.changeText(screen.getAllByLabelText(/chico/i)[0], '410');
+
+  const ratesPath = `rates/${TEST_CAREGIVER_USER.id}`;
+  const boarding = { small: 700_00, medium: 800_00, large: 900_00 };
+  backend.documents[ratesPath] = { ...backend.documents[ratesPath], boarding };
+  await emitSnapshots();
+  pressSave();
+
+  await waitFor(() => expect(saveServices).toHaveBeenCalled());
+  expect(saveServices.mock.calls[0][0].rates.boarding).toEqual({ ...boarding, small: 410_00 });
 });

@@ -7,14 +7,15 @@ import { AppError } from '../../../domain/errors';
 import { EditDogScreen } from '../../../src/screens/dog-editor/containers/EditDogScreen';
 import { NewDogScreen } from '../../../src/screens/dog-editor/containers/NewDogScreen';
 import { DogsScreen } from '../../../src/screens/dogs/containers/DogsScreen';
-import { createDog } from '../../../src/services/dogs';
-import { backend } from '../backend';
+import { createDog, updateDog } from '../../../src/services/dogs';
+import { backend, emitSnapshots } from '../backend';
 import { TEST_DOG } from '../builders';
 import { renderInApp } from '../render';
 
 jest.mock('../../../src/services/dogs', () => ({
   ...jest.requireActual('../../../src/services/dogs'),
   createDog: jest.fn(),
+  updateDog: jest.fn(() => new Promise(() => {})),
 }));
 
 beforeEach(() => {
@@ -38,6 +39,16 @@ it('expands a collapsed section that has an error', async () => {
 
   expect(await screen.findByText(/Escribe el peso en kilos/)).toBeVisible();
   expect(screen.getByLabelText('Peso en kilos')).toHaveDisplayValue('10 libras');
+});
+
+it('keeps an edit that another device makes while the form is open', async () => {
+  await renderInApp(<EditDogScreen route={{ params: { dogId: TEST_DOG.id } }} />);
+  fireEvent.changeText(screen.getByLabelText('Nombre'), 'Canelita');
+  backend.queries.dogs = [{ ...backend.queries.dogs[0], medication: 'Insulina' }];
+  await emitSnapshots();
+  await pressSave();
+
+  expect(updateDog).toHaveBeenCalledWith(TEST_DOG.id, { name: 'Canelita' });
 });
 
 it('retries a failed save with the same dog id', async () => {

@@ -57,7 +57,9 @@ export function RefundFormSheet({
         label={text.presetsLabel}
         options={presets.filter(({ value }) => value >= minCents)}
         value={typedCents ?? undefined}
-        onChange={(cents) => setValue('amount', formatMoney(cents), { shouldValidate: true })}
+        onChange={(cents) =>
+          setValue('amount', formatMoney(cents), { shouldDirty: true, shouldValidate: true })
+        }
       />
       <FormTextField
         control={control}
