@@ -44,6 +44,8 @@ export function Button({
   const appearance = APPEARANCES[disabledReason ? 'disabled' : variant];
   const sizeClasses =
     size === 'large' ? 'min-h-[52px] rounded-2xl px-4' : 'min-h-11 rounded-xl px-3';
+  // Wrapping would split a single word, so it shrinks instead.
+  const isSingleWord = !label.includes(' ');
 
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -59,6 +61,8 @@ export function Button({
         <AppText
           variant={size === 'large' ? 'heading' : 'smallStrong'}
           color={appearance.color}
+          numberOfLines={isSingleWord ? 1 : undefined}
+          adjustsFontSizeToFit={isSingleWord}
           className="shrink text-center"
         >
           {label}
