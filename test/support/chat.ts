@@ -42,6 +42,12 @@ export async function insertMessages(server: LocalServer, pair: ChatPair, messag
     sentAt: startTime,
     isRead: true,
   });
+  // The trigger then leaves the messages read, whenever it runs.
+  const lastSentAt = startTime + (messageCount - 1) * SECOND_MS;
+  await getDocumentRef(db, 'threads', first.threadId).update('activity.readThrough', {
+    owner: lastSentAt,
+    caregiver: lastSentAt,
+  });
 
   let batch = db.batch();
   for (let index = 1; index < messageCount; index += 1) {

@@ -65,12 +65,12 @@ function FeedSection({
               />
             )}
             {photoList.length > 0 && <PhotoGrid photos={photoList} now={now} />}
-            {photos.loadMore && (
+            {photos.loadNextPage && (
               <Button
                 variant="text"
                 size="compact"
                 label={text.morePhotos}
-                onPress={photos.loadMore}
+                onPress={photos.loadNextPage}
               />
             )}
             {noteList.length > 0 && (
@@ -80,12 +80,12 @@ function FeedSection({
                 onRemove={isCaregiver && isActive ? removeNote : null}
               />
             )}
-            {notes.loadMore && (
+            {notes.loadNextPage && (
               <Button
                 variant="text"
                 size="compact"
                 label={text.moreNotes}
-                onPress={notes.loadMore}
+                onPress={notes.loadNextPage}
               />
             )}
           </>

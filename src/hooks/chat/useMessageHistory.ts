@@ -27,7 +27,7 @@ export function useMessageHistory(threadId: string) {
       setHistory((current) => current && mergeOlderPage(current, page, cursor.id)),
   });
 
-  function loadOlder(): void {
+  function loadOlderPage(): void {
     const oldestMessage = history?.messages[0];
     const canLoad = history?.hasOlder && isOnline && !olderPage.isPending;
     if (oldestMessage && canLoad) olderPage.mutate(oldestMessage);
@@ -36,7 +36,7 @@ export function useMessageHistory(threadId: string) {
   return {
     ...listener,
     data: history,
-    loadOlder,
+    loadOlderPage,
     isLoadingOlder: olderPage.isPending,
   };
 }

@@ -20,7 +20,7 @@ export function useFeedList<Name extends 'photos' | 'serviceNotes'>(name: Name, 
     ...resource,
     data: resource.data?.slice(0, visibleCount),
     /** Null once everything is visible. */
-    loadMore: hasMore
+    loadNextPage: hasMore
       ? () => setVisibleCount(Math.min(visibleCount + PAGE_SIZE, MAX_VISIBLE_COUNT))
       : null,
   };

@@ -17,7 +17,7 @@ import { InboxScreen } from '../../../src/screens/inbox/containers/InboxScreen';
 import { ThreadScreen } from '../../../src/screens/thread/containers/ThreadScreen';
 import { saveBlock } from '../../../src/services/chat/blocks';
 import { readFileSize } from '../../../src/services/fileSize';
-import { selectOutboxItems } from '../../../src/store/outbox/slice';
+import { outboxItemDelivered, selectOutboxItems } from '../../../src/store/outbox/slice';
 import { backend, emitSnapshots, PENDING } from '../backend';
 import { buildBooking, TEST_CAREGIVER_USER } from '../builders';
 import { renderInApp, TEST_USER } from '../render';
@@ -152,6 +152,18 @@ describe('thread', () => {
 
     expect(screen.getByRole('button', { name: 'Reintentar' })).toBeOnTheScreen();
     expect(screen.queryByText('Pónganse de acuerdo')).toBeNull();
+  });
+
+  it('keeps showing a message that is delivered before the history has loaded', async () => {
+    backend.queries.messages = PENDING;
+    const { store } = await renderThread();
+    fireEvent.changeText(screen.getByLabelText('Mensaje'), 'Hola');
+    await pressButton('Enviar');
+    const [{ id }] = selectOutboxItems(store.getState());
+
+    await act(async () => store.dispatch(outboxItemDelivered({ id, deliveredAt: Date.now() })));
+
+    expect(screen.getByText('Hola')).toBeOnTheScreen();
   });
 
   it("pins the pair's booking", async () => {

@@ -61,7 +61,7 @@ export function FollowingMap({ route, status, areaPin }: FollowingMapProps) {
         <Chip {...STATUS_CHIPS[status]} label={text.freshness[status]} />
       </View>
       {lastPoint && (
-        <View className="absolute bottom-8 right-3 flex-row gap-2">
+        <View className="absolute bottom-12 right-3 flex-row gap-2">
           {cameraMode !== 'route' && (
             <IconButton
               variant="floating"

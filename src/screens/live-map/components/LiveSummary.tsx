@@ -44,7 +44,7 @@ export function LiveSummary({ booking, route, serviceTime, now, children }: Live
           <AppText variant="smallStrong">
             {lastPoint ? commonText.lastUpdate(now - lastPoint.recordedAt) : text.noPoint}
           </AppText>
-          <AppText variant="small" color="secondary">
+          <AppText variant="small" color="secondary" numberOfLines={2}>
             {booking.caregiver.displayName}
             {lastPoint && ` · ${text.accuracy(lastPoint.accuracyM)}`}
           </AppText>

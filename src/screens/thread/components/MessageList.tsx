@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { Chip } from '../../../components/ui/Chip';
@@ -25,8 +25,8 @@ const LIST_PADDING = { paddingHorizontal: 16 };
 
 interface MessageListProps {
   rows: ThreadRow[];
-  /** By default the list opens at its end. */
-  initialIndex: number | undefined;
+  /** The list opens at this row, or at its end if there is none. */
+  firstUnreadIndex: number | undefined;
   counterpartName: string;
   /** The list scrolls to its end when this changes. */
   lastQueuedId: string | undefined;
@@ -50,7 +50,7 @@ function Separator({ label, tone }: { label: string; tone: Tone }) {
 
 export function MessageList({
   rows,
-  initialIndex,
+  firstUnreadIndex,
   lastQueuedId,
   header,
   intro,
@@ -63,6 +63,14 @@ export function MessageList({
   const now = useServerTime();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const previousOffset = useRef(0);
+
+  // Unread messages can arrive after the saved page is shown. The list then mounts again at them,
+  // unless the user has started to scroll.
+  const [initialPosition, setInitialPosition] = useState<'unread' | 'end' | null>(null);
+  if (initialPosition === null) {
+    if (!isAtEnd) setInitialPosition('end');
+    else if (firstUnreadIndex !== undefined) setInitialPosition('unread');
+  }
 
   useEffect(() => {
     if (lastQueuedId) listRef.current?.scrollToEnd({ animated: false });
@@ -95,6 +103,7 @@ export function MessageList({
   return (
     <View className="flex-1">
       <FlashList
+        key={initialPosition ?? 'end'}
         ref={listRef}
         role="region"
         aria-label={chatText.list.label}
@@ -105,7 +114,7 @@ export function MessageList({
         getItemType={({ type }) => type}
         ListHeaderComponent={header}
         contentContainerStyle={LIST_PADDING}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={initialPosition === 'unread' ? firstUnreadIndex : undefined}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"

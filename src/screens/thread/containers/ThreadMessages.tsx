@@ -9,6 +9,7 @@ import { useReadReceipt } from '../../../hooks/chat/useReadReceipt';
 import type { ThreadState } from '../../../hooks/chat/useThread';
 import { useUserId } from '../../../hooks/useCurrentUser';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { getServerTime } from '../../../services/serverClock';
 import { selectOutboxMessages } from '../../../store/chat/selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { MessageList } from '../components/MessageList';
@@ -44,6 +45,7 @@ export function ThreadMessages({
     (message) => message.threadId === threadId,
   );
   const [viewedMessageId, setViewedMessageId] = useState<string | null>(null);
+  const [openedAt] = useState(getServerTime);
   const [isAtEnd, setIsAtEnd] = useState(true);
 
   // A message that arrives below the viewport stays unread until the user scrolls to it.
@@ -56,13 +58,14 @@ export function ThreadMessages({
   const loadedHistory = history.data ?? { messages: [], hasOlder: Boolean(thread?.activity) };
   const messages = mergeMessages(loadedHistory, outboxMessages, userId);
   const lastQueuedId = messages.findLast(({ status }) => status === 'queued')?.id;
-  if (!history.data && !history.error && !lastQueuedId) return <ThreadSkeleton />;
+  const hasSentSinceOpening = messages.some(({ sentAt }) => sentAt >= openedAt);
+  const isLoading = !history.data && !history.error;
+  if (isLoading && !lastQueuedId && !hasSentSinceOpening) return <ThreadSkeleton />;
 
   // Offline, the page's banner gives the cause, and the user can still start a new thread.
   const hasLoadFailed = !history.data && history.error !== null && isOnline;
   const isStartLoaded = !loadedHistory.hasOlder && !hasLoadFailed;
   const rows = buildThreadRows(messages, !isStartLoaded, unreadAtOpen);
-  const firstUnreadIndex = findFirstUnreadIndex(rows, unreadAtOpen);
 
   return (
     <>
@@ -75,24 +78,22 @@ export function ThreadMessages({
         </View>
       )}
       <MessageList
-        // Unread messages can arrive after the saved page is shown. The list then reopens at them.
-        key={firstUnreadIndex === undefined ? 'end' : 'unread'}
         rows={rows}
-        initialIndex={firstUnreadIndex}
+        firstUnreadIndex={findFirstUnreadIndex(rows, unreadAtOpen)}
         counterpartName={counterpartName}
         lastQueuedId={lastQueuedId}
         header={
           <OlderMessagesStatus
             hasOlder={loadedHistory.hasOlder && !hasLoadFailed}
-            isLoading={history.isLoadingOlder || (!history.data && !history.error)}
-            onLoad={history.loadOlder}
+            isLoading={isLoading || history.isLoadingOlder}
+            onLoad={history.loadOlderPage}
           />
         }
         intro={<ThreadIntro party={party} onChoosePrompt={canSend ? onChoosePrompt : null} />}
         isAtEnd={isAtEnd}
         newMessageCount={unreadMessages.length - seenMessages.length}
         onIsAtEndChange={setIsAtEnd}
-        onScrollNearStart={history.loadOlder}
+        onScrollNearStart={history.loadOlderPage}
         onOpenPhoto={setViewedMessageId}
       />
       {canSend && isStartLoaded && (
