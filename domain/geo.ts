@@ -3,6 +3,8 @@ export interface Coordinates {
   lng: number;
 }
 
+export type Bounds = [west: number, south: number, east: number, north: number];
+
 const EARTH_RADIUS_M = 6_371_000;
 // About 400 m each at the latitude of Mexico City.
 const GRID_LAT_DEGREES = 0.0036;
@@ -23,6 +25,13 @@ export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
       Math.cos(toRadians(to.lat)) *
       Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine));
+}
+
+/** Returns a box that holds the circle of `radiusM` around a point. */
+export function createBounds({ lat, lng }: Coordinates, radiusM: number): Bounds {
+  const latDegrees = radiusM / (EARTH_RADIUS_M * toRadians(1));
+  const lngDegrees = latDegrees / Math.cos(toRadians(Math.abs(lat) + latDegrees));
+  return [lng - lngDegrees, lat - latDegrees, lng + lngDegrees, lat + latDegrees];
 }
 
 function snapToCellCenter(degrees: number, cellDegrees: number): number {

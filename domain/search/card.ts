@@ -24,12 +24,14 @@ export interface CaregiverSummary extends PublicIdentity, Area {
 export interface SearchCard {
   summary: CaregiverSummary;
   offer: Offer;
+  /** The earliest `expiresAt` of the holds, or Infinity, so that a search need not visit each. */
+  firstHoldExpiryAt: Instant;
 }
 
 /** Runs on every card of every search, so it copies only a card that has an expired hold. */
 export function dropExpiredCardHolds(card: SearchCard, now: Instant): SearchCard {
-  const { offer } = card;
-  if (!offer.holds.some((hold) => isHoldExpired(hold, now))) return card;
+  const { offer, firstHoldExpiryAt } = card;
+  if (now < firstHoldExpiryAt) return card;
 
   const holds = offer.holds.filter((hold) => !isHoldExpired(hold, now));
   return { ...card, offer: { ...offer, holds } };

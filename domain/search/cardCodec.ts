@@ -147,6 +147,11 @@ export function encodeCard(caregiver: Caregiver, now: Instant): string | null {
 }
 
 export function decodeCard(caregiverId: string, encodedCard: string): SearchCard {
-  const [summary, offer] = JSON.parse(encodedCard) as CardTuple;
-  return { summary: decodeSummary(caregiverId, summary), offer: decodeOffer(offer) };
+  const [summaryTuple, offerTuple] = JSON.parse(encodedCard) as CardTuple;
+  const offer = decodeOffer(offerTuple);
+  return {
+    summary: decodeSummary(caregiverId, summaryTuple),
+    offer,
+    firstHoldExpiryAt: Math.min(...offer.holds.map((hold) => hold.expiresAt ?? Infinity)),
+  };
 }

@@ -3,12 +3,22 @@ import type { Day } from '../time';
 /** A set of days: the number of its first month, then one 31-bit mask for each month. */
 export type DayBitmap = [firstMonthNumber: number, monthMasks: number[]];
 
-function getMonthNumber(day: Day): number {
-  return Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+interface DayPosition {
+  monthNumber: number;
+  dayBit: number;
 }
 
-function getDayBit(day: Day): number {
-  return 1 << (Number(day.slice(8)) - 1);
+// A search looks up the same few days in thousands of bitmaps.
+const positionsByDay = new Map<Day, DayPosition>();
+
+function getDayPosition(day: Day): DayPosition {
+  let position = positionsByDay.get(day);
+  if (!position) {
+    const [year = 0, month = 0, dayOfMonth = 0] = day.split('-').map(Number);
+    position = { monthNumber: year * 12 + month, dayBit: 1 << (dayOfMonth - 1) };
+    positionsByDay.set(day, position);
+  }
+  return position;
 }
 
 export function buildDayBitmap(days: readonly Day[]): DayBitmap {
@@ -16,8 +26,8 @@ export function buildDayBitmap(days: readonly Day[]): DayBitmap {
 
   const masksByMonth = new Map<number, number>();
   for (const day of days) {
-    const monthNumber = getMonthNumber(day);
-    masksByMonth.set(monthNumber, (masksByMonth.get(monthNumber) ?? 0) | getDayBit(day));
+    const { monthNumber, dayBit } = getDayPosition(day);
+    masksByMonth.set(monthNumber, (masksByMonth.get(monthNumber) ?? 0) | dayBit);
   }
 
   const firstMonthNumber = Math.min(...masksByMonth.keys());
@@ -29,6 +39,7 @@ export function buildDayBitmap(days: readonly Day[]): DayBitmap {
 }
 
 export function hasDay([firstMonthNumber, monthMasks]: DayBitmap, day: Day): boolean {
-  const mask = monthMasks[getMonthNumber(day) - firstMonthNumber] ?? 0;
-  return (mask & getDayBit(day)) !== 0;
+  const { monthNumber, dayBit } = getDayPosition(day);
+  const mask = monthMasks[monthNumber - firstMonthNumber] ?? 0;
+  return (mask & dayBit) !== 0;
 }

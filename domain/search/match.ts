@@ -2,9 +2,10 @@ import { calculateDistanceM, type Coordinates } from '../geo';
 import type { Cents } from '../money';
 import { matchOffer, type CareRequest } from '../offer';
 import type { Instant } from '../time';
-import { dropExpiredCardHolds, type CaregiverSummary, type SearchCard } from './card';
+import { dropExpiredCardHolds, type CaregiverSummary } from './card';
+import type { CardIndex } from './cardIndex';
 
-const DISTANCE_STEP_M = 100;
+export const DISTANCE_STEP_M = 100;
 
 /** A caregiver who can take the searched booking. */
 export interface SearchResult {
@@ -22,16 +23,17 @@ export function roundDistanceM(distanceM: number): number {
 
 /** Returns, unordered, the caregivers within `radiusKm` of `origin` who can take `request`. */
 export function matchCards(
-  cards: readonly SearchCard[],
+  index: CardIndex,
   request: CareRequest,
   origin: Coordinates,
   radiusKm: number,
   now: Instant,
 ): SearchResult[] {
+  const radiusM = radiusKm * 1000;
   const results: SearchResult[] = [];
-  for (const card of cards) {
+  for (const card of index.listCardsNear(origin, radiusM)) {
     const distanceM = calculateDistanceM(origin, card.summary.pin);
-    if (distanceM > radiusKm * 1000) continue;
+    if (distanceM > radiusM) continue;
 
     const { price } = matchOffer(dropExpiredCardHolds(card, now).offer, request);
     if (!price) continue;

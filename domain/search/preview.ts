@@ -3,11 +3,14 @@ import { calculateDistanceM, type Coordinates } from '../geo';
 import { calculatePrice } from '../price';
 import { SERVICES, type Service } from '../schedule';
 import type { SearchCard } from './card';
-import { roundDistanceM, type SearchResult } from './match';
+import type { CardIndex } from './cardIndex';
+import { DISTANCE_STEP_M, roundDistanceM, type SearchResult } from './match';
 import { getComparator, selectFirst } from './order';
 import { MAX_RADIUS_KM } from './radius';
 
 const NEARBY_COUNT = 10;
+const FIRST_NEARBY_RADIUS_M = 1000;
+const MAX_RADIUS_M = MAX_RADIUS_KM * 1000;
 
 /** A caregiver shown with no dates. `totalCents` is the lowest total for one unit of `service`. */
 export interface CaregiverPreview extends SearchResult {
@@ -44,10 +47,17 @@ export function listPreviews(
   return selectFirst(previews, maxCount, getComparator('distance'));
 }
 
+/** Widens the radius until it holds enough caregivers, so a dense area visits few cards. */
 export function listNearbyPreviews(
-  cards: readonly SearchCard[],
+  index: CardIndex,
   origin: Coordinates,
+  radiusM = FIRST_NEARBY_RADIUS_M,
 ): CaregiverPreview[] {
-  const previews = listPreviews(cards, origin, NEARBY_COUNT);
-  return previews.filter((preview) => preview.distanceM <= MAX_RADIUS_KM * 1000);
+  // A distance just past the radius can round down to it.
+  const cards = index.listCardsNear(origin, radiusM + DISTANCE_STEP_M);
+  const previews = listPreviews(cards, origin, NEARBY_COUNT).filter(
+    (preview) => preview.distanceM <= radiusM,
+  );
+  if (previews.length === NEARBY_COUNT || radiusM === MAX_RADIUS_M) return previews;
+  return listNearbyPreviews(index, origin, Math.min(radiusM * 2, MAX_RADIUS_M));
 }

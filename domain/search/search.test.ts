@@ -2,21 +2,19 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { readAllPages, searchByBruteForce } from '../../test/support/bruteForceSearch';
-import { cityArbitrary, NOW, searchArbitrary } from '../../test/support/searchArbitraries';
-import { decodeCard, encodeCard } from './cardCodec';
+import {
+  buildCards,
+  cityArbitrary,
+  NOW,
+  searchArbitrary,
+} from '../../test/support/searchArbitraries';
+import { buildCardIndex } from './cardIndex';
 import { clearFilters, NO_FILTERS } from './filters';
 import { MAX_RADIUS_KM } from './radius';
 import { searchCards } from './search';
 
-function buildCards(city) {
-  return city.flatMap((caregiver) => {
-    const encodedCard = encodeCard(caregiver, NOW);
-    return encodedCard ? [decodeCard(caregiver.user.id, encodedCard)] : [];
-  });
-}
-
 function searchCity(city, search, cursor = null) {
-  return searchCards(buildCards(city), { ...search, cursor }, NOW);
+  return searchCards(buildCardIndex(buildCards(city)), { ...search, cursor }, NOW);
 }
 
 describe('results', () => {

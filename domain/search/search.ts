@@ -4,7 +4,7 @@ import type { Coordinates } from '../geo';
 import { buildCareRequest } from '../offer';
 import type { Schedule } from '../schedule';
 import type { Instant } from '../time';
-import type { SearchCard } from './card';
+import type { CardIndex } from './cardIndex';
 import {
   clearFilters,
   getApplicableFilters,
@@ -56,12 +56,12 @@ export interface SearchPage {
 type Matcher = (radiusKm: number) => SearchResult[];
 
 /** Matches each radius only once, because the suggestions try many filters on the same matches. */
-function createMatcher(cards: readonly SearchCard[], query: CareQuery, now: Instant): Matcher {
+function createMatcher(index: CardIndex, query: CareQuery, now: Instant): Matcher {
   const { schedule, dogSizes, location } = query;
   const request = buildCareRequest(schedule, dogSizes, location.borough);
   const matchesByRadius: Record<number, SearchResult[]> = {};
   return (radiusKm) =>
-    (matchesByRadius[radiusKm] ??= matchCards(cards, request, location, radiusKm, now));
+    (matchesByRadius[radiusKm] ??= matchCards(index, request, location, radiusKm, now));
 }
 
 /** Suggests each single change that finds someone, or else the nearest search with no filters. */
@@ -95,12 +95,12 @@ function listSuggestions(
 }
 
 export function searchCards(
-  cards: readonly SearchCard[],
+  index: CardIndex,
   query: SearchQuery & PageRequest,
   now: Instant,
 ): SearchPage {
   const { schedule, cursor, pageSize } = query;
-  const matchWithin = createMatcher(cards, query, now);
+  const matchWithin = createMatcher(index, query, now);
   const filters = getApplicableFilters(query.filters, schedule.service);
   const matches = matchWithin(query.radiusKm).filter((match) => passesFilters(match, filters));
 

@@ -1,7 +1,7 @@
 import { getBoroughName, type BoroughId } from '../../domain/boroughs';
-import type { Coordinates } from '../../domain/geo';
+import { createBounds, type Coordinates } from '../../domain/geo';
 import { toNameTerms } from '../../functions/src/places/geocoder/terms';
-import { createBounds, estimateGapM } from '../../functions/src/places/geometry';
+import { estimateGapM } from '../../functions/src/places/geometry';
 import type { AreaFeature } from '../../functions/src/places/types';
 import type { BuiltInTable } from './builtInTable';
 import type { DataPack } from './dataPack';

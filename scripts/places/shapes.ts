@@ -1,7 +1,7 @@
 import type { MultiPolygon, Polygon, Position } from 'geojson';
 
+import type { Bounds } from '../../domain/geo';
 import { calculateBounds } from '../../functions/src/places/geometry';
-import type { Bounds } from '../../functions/src/places/types';
 import type { RoadKind } from '../../src/components/map/basemap/types';
 
 const ROAD_KINDS: Partial<Record<string, RoadKind>> = {

@@ -5,6 +5,7 @@ import { DOG_SIZES } from '../../domain/dog';
 import { buildNewCaregiver } from '../../domain/newCaregiver';
 import { EMPTY_RATING } from '../../domain/review';
 import { SERVICES } from '../../domain/schedule';
+import { decodeCard, encodeCard } from '../../domain/search/cardCodec';
 import { SEARCH_SORTS } from '../../domain/search/order';
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '../../domain/time';
 
@@ -149,3 +150,10 @@ export const searchArbitrary = fc.noBias(
     pageSize: fc.integer({ min: 1, max: 8 }),
   }),
 );
+
+export function buildCards(city) {
+  return city.flatMap((caregiver) => {
+    const encodedCard = encodeCard(caregiver, NOW);
+    return encodedCard ? [decodeCard(caregiver.user.id, encodedCard)] : [];
+  });
+}

@@ -5,12 +5,12 @@ import type { PartyIds } from '../../../domain/party';
 import { getDocumentRef, readDocument, runTransaction } from '../core/firestore';
 
 /** Returns the users whom `userId` has blocked or who have blocked `userId`. */
-export async function readBlockedUserIds(db: Firestore, userId: string): Promise<Set<string>> {
-  const [blockList, incomingBlocks] = await Promise.all([
-    readDocument(db, 'blocks', userId),
-    readDocument(db, 'incomingBlocks', userId),
-  ]);
-  return new Set([...(blockList?.blockedIds ?? []), ...(incomingBlocks?.blockerIds ?? [])]);
+export async function readBlockedUserIds(db: Firestore, userId: string): Promise<string[]> {
+  const [blockList, incomingBlocks] = await db.getAll(
+    getDocumentRef(db, 'blocks', userId),
+    getDocumentRef(db, 'incomingBlocks', userId),
+  );
+  return [...(blockList?.get('blockedIds') ?? []), ...(incomingBlocks?.get('blockerIds') ?? [])];
 }
 
 /** Returns true if either party has blocked the other. It does not depend on the trigger. */

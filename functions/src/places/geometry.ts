@@ -2,8 +2,7 @@ import { decode } from '@mapbox/polyline';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { MultiPolygon, Polygon } from 'geojson';
 
-import type { Coordinates } from '../../../domain/geo';
-import type { Bounds } from './types';
+import type { Bounds, Coordinates } from '../../../domain/geo';
 
 // A flat approximation, within 0.5% across the valley and much cheaper than a great circle.
 const METERS_PER_LAT_DEGREE = 111_195;
@@ -32,12 +31,6 @@ export function estimatePointGapM(bounds: Bounds, { lat, lng }: Coordinates): nu
     Math.max(0, bounds[1] - lat, lat - bounds[3]),
     Math.max(0, bounds[0] - lng, lng - bounds[2]),
   );
-}
-
-export function createBounds({ lat, lng }: Coordinates, radiusM: number): Bounds {
-  const latDegrees = radiusM / METERS_PER_LAT_DEGREE;
-  const lngDegrees = radiusM / METERS_PER_LNG_DEGREE;
-  return [lng - lngDegrees, lat - latDegrees, lng + lngDegrees, lat + latDegrees];
 }
 
 export function calculateBounds(points: readonly Coordinates[]): Bounds {

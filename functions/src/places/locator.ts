@@ -1,13 +1,7 @@
 import type { BoroughId } from '../../../domain/boroughs';
-import type { Coordinates } from '../../../domain/geo';
+import { createBounds, type Coordinates } from '../../../domain/geo';
 import type { PointLocation } from '../../../domain/place';
-import {
-  containsPoint,
-  createBounds,
-  estimateDistanceM,
-  estimatePointGapM,
-  findNearest,
-} from './geometry';
+import { containsPoint, estimateDistanceM, estimatePointGapM, findNearest } from './geometry';
 import type { AreaData, Outline, ReferencePoint } from './types';
 
 const MAX_REFERENCE_DISTANCE_M = 8000;

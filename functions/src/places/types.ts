@@ -1,9 +1,7 @@
 import type { MultiPolygon, Polygon } from 'geojson';
 
 import type { BoroughId } from '../../../domain/boroughs';
-import type { Coordinates } from '../../../domain/geo';
-
-export type Bounds = [west: number, south: number, east: number, north: number];
+import type { Bounds, Coordinates } from '../../../domain/geo';
 
 export interface HouseNumber extends Coordinates {
   number: number;

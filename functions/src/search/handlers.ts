@@ -2,7 +2,7 @@ import type { searchActions } from '../../../domain/contract/search';
 import { AppError } from '../../../domain/errors';
 import type { Coordinates } from '../../../domain/geo';
 import { findScheduleError } from '../../../domain/schedule';
-import type { SearchCard } from '../../../domain/search/card';
+import { excludeCards, type CardIndex } from '../../../domain/search/cardIndex';
 import { listNearbyPreviews, listPreviews } from '../../../domain/search/preview';
 import { searchCards, type CareQuery } from '../../../domain/search/search';
 import { readBlockedUserIds } from '../chat/blocks';
@@ -10,7 +10,7 @@ import type { ServerContext } from '../core/context';
 import type { Handlers } from '../core/handlers';
 import { locatePoint } from '../places/locate';
 import { readComparedCaregiver } from './comparison';
-import { readSearchCards } from './indexReader';
+import { readCardIndex } from './indexReader';
 
 function assertInServiceArea(location: Coordinates): void {
   if (!locatePoint(location)) throw new AppError('outsideServiceArea');
@@ -23,34 +23,32 @@ function assertValidQuery({ clock }: ServerContext, { schedule, location }: Care
 }
 
 /** Returns the ids that `userId` can never book: their own, and those on either side of a block. */
-async function readHiddenIds({ db }: ServerContext, userId: string): Promise<Set<string>> {
-  return new Set([userId, ...(await readBlockedUserIds(db, userId))]);
+async function readHiddenIds({ db }: ServerContext, userId: string): Promise<string[]> {
+  return [userId, ...(await readBlockedUserIds(db, userId))];
 }
 
-async function readVisibleCards(context: ServerContext, userId: string): Promise<SearchCard[]> {
-  const [cards, hiddenIds] = await Promise.all([
-    readSearchCards(context),
+async function readVisibleIndex(context: ServerContext, userId: string): Promise<CardIndex> {
+  const [index, hiddenIds] = await Promise.all([
+    readCardIndex(context),
     readHiddenIds(context, userId),
   ]);
-  return cards.filter((card) => !hiddenIds.has(card.summary.caregiverId));
+  return excludeCards(index, hiddenIds);
 }
 
 export const searchHandlers: Handlers<typeof searchActions> = {
   async 'search.findCaregivers'(context, query, owner) {
     assertValidQuery(context, query);
-    return searchCards(await readVisibleCards(context, owner.id), query, context.clock.now());
+    return searchCards(await readVisibleIndex(context, owner.id), query, context.clock.now());
   },
 
   async 'search.listNearby'(context, { location }, owner) {
     assertInServiceArea(location);
-    return listNearbyPreviews(await readVisibleCards(context, owner.id), location);
+    return listNearbyPreviews(await readVisibleIndex(context, owner.id), location);
   },
 
   async 'search.listByIds'(context, { location, caregiverIds }, owner) {
-    const requestedIds = new Set(caregiverIds);
-    const cards = await readVisibleCards(context, owner.id);
-    const requestedCards = cards.filter((card) => requestedIds.has(card.summary.caregiverId));
-    return listPreviews(requestedCards, location);
+    const index = await readVisibleIndex(context, owner.id);
+    return listPreviews(index.listCardsById([...new Set(caregiverIds)]), location);
   },
 
   async 'search.compareCaregivers'(context, { caregiverIds, ...query }, owner) {
@@ -62,6 +60,6 @@ export const searchHandlers: Handlers<typeof searchActions> = {
     ]);
     return caregivers
       .filter((caregiver) => caregiver !== null)
-      .filter(({ profile }) => !hiddenIds.has(profile.userId));
+      .filter(({ profile }) => !hiddenIds.includes(profile.userId));
   },
 };

@@ -2,6 +2,7 @@ import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import type { SearchCard } from '../../../domain/search/card';
+import { buildCardIndex, mergeCardIndexes, type CardIndex } from '../../../domain/search/cardIndex';
 import { decodeCard } from '../../../domain/search/cardCodec';
 import type { ServerContext } from '../core/context';
 import { calculateFillRatio, getShardCollection, listShardIds } from './shards';
@@ -11,7 +12,7 @@ const ALARM_FILL_RATIO = 0.7;
 interface CachedShard {
   updateTime: Timestamp;
   /** A promise, so that simultaneous searches share one read of a changed shard. */
-  cards: Promise<SearchCard[]>;
+  index: Promise<CardIndex>;
 }
 
 type ShardCache = Map<string, CachedShard>;
@@ -50,26 +51,27 @@ async function readShardCards(db: Firestore, shardId: string): Promise<SearchCar
  * Returns every card, including all changes committed before the call. It lists the shards without
  * their cards, and reads again only those whose `updateTime` differs from the cached one.
  */
-export async function readSearchCards(context: ServerContext): Promise<SearchCard[]> {
+export async function readCardIndex(context: ServerContext): Promise<CardIndex> {
   const cache = getShardCache(context);
   const listing = await listShards(context.db);
 
-  const cardsByShard = await Promise.all(
+  const shardIndexes = await Promise.all(
     listing.map(({ id: shardId, updateTime }) => {
       // A shard does not exist until its first card is written.
-      if (!updateTime) return [];
+      if (!updateTime) return buildCardIndex([]);
 
       const cachedShard = cache.get(shardId);
-      if (cachedShard?.updateTime.isEqual(updateTime)) return cachedShard.cards;
+      if (cachedShard?.updateTime.isEqual(updateTime)) return cachedShard.index;
 
-      const cards = readShardCards(context.db, shardId).catch((error: unknown) => {
-        cache.delete(shardId);
-        throw error;
-      });
-      cache.set(shardId, { updateTime, cards });
-      return cards;
+      const index = readShardCards(context.db, shardId)
+        .then(buildCardIndex)
+        .catch((error: unknown) => {
+          cache.delete(shardId);
+          throw error;
+        });
+      cache.set(shardId, { updateTime, index });
+      return index;
     }),
   );
-  // `flat` takes milliseconds on arrays this long.
-  return new Array<SearchCard>().concat(...cardsByShard);
+  return mergeCardIndexes(shardIndexes);
 }

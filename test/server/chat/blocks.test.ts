@@ -8,7 +8,7 @@ import { blockUser, createChatPair } from '../../support/chat';
 import { createTestServer } from '../../support/server';
 
 async function createBlockedOwner() {
-  const server = await createTestServer();
+  const server = createTestServer();
   const { owner, caregiver } = await createChatPair(server);
   const { unblockUser } = await blockUser(server, caregiver.id, owner.id);
   return { server, owner, caregiver, unblockUser };
@@ -17,8 +17,8 @@ async function createBlockedOwner() {
 test('a block is found from both sides', async () => {
   const { server, owner, caregiver } = await createBlockedOwner();
 
-  expect(await readBlockedUserIds(server.db, owner.id)).toEqual(new Set([caregiver.id]));
-  expect(await readBlockedUserIds(server.db, caregiver.id)).toEqual(new Set([owner.id]));
+  expect(await readBlockedUserIds(server.db, owner.id)).toEqual([caregiver.id]);
+  expect(await readBlockedUserIds(server.db, caregiver.id)).toEqual([owner.id]);
 });
 
 test('a late event does not restore a removed block', async () => {
@@ -27,7 +27,7 @@ test('a late event does not restore a removed block', async () => {
 
   await syncIncomingBlocks(server.db, caregiver.id, { previousIds: [], nextIds: [owner.id] });
 
-  expect(await readBlockedUserIds(server.db, owner.id)).toEqual(new Set());
+  expect(await readBlockedUserIds(server.db, owner.id)).toEqual([]);
 });
 
 test('blocking an id with no user stores nothing under that id', async () => {

@@ -1,13 +1,7 @@
 import Flatbush from 'flatbush';
 
-import type { Coordinates } from '../../../../domain/geo';
-import {
-  createBounds,
-  estimateDistanceM,
-  estimateGapM,
-  estimatePointGapM,
-  findMinimum,
-} from '../geometry';
+import { createBounds, type Coordinates } from '../../../../domain/geo';
+import { estimateDistanceM, estimateGapM, estimatePointGapM, findMinimum } from '../geometry';
 import type { StreetFeature } from '../types';
 import {
   interpretQuery,
