@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { PermissionsAndroid } from 'react-native';
 
 import { MINUTE_MS } from '../../../domain/time';
@@ -12,6 +13,7 @@ import { buildBooking, buildCareCard, TEST_CAREGIVER_USER } from '../builders';
 import * as Location from '../locationMock';
 import { renderInApp } from '../render';
 
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-location', () => jest.requireActual('../locationMock'));
 
 const { device, resetDevice } = Location;
@@ -93,6 +95,18 @@ describe('location permissions during a walk', () => {
     await renderService();
     await pressButton('Continuar');
     await waitFor(() => expect(screen.queryAllByText('Comparte tu ubicación').length).toBe(0));
+  });
+
+  it.each([
+    ['foreground', 'denied', true],
+    ['background', 'granted', false],
+  ])('keeps the screen on only if needed, in %s mode', async (mode, backgroundStatus, isKeptOn) => {
+    jest.mocked(useKeepAwake).mockClear();
+    resetDevice({ backgroundStatus });
+    await renderService();
+    await waitForReportedMode(mode);
+
+    expect(jest.mocked(useKeepAwake).mock.calls.length > 0).toBe(isKeptOn);
   });
 
   it.each([

@@ -13,6 +13,7 @@ import { useServerTime } from '../../../hooks/useServerTime';
 import { activeServiceText } from '../../../i18n/activeService';
 import { readTrackerState } from '../../../services/tracking/trackerState';
 import { useAppSelector } from '../../../store/hooks';
+import { LimitedWalkNotice } from '../components/LimitedWalkNotice';
 
 const text = activeServiceText.sharing;
 
@@ -61,9 +62,13 @@ export function SharingStatus({ booking }: { booking: Booking }) {
           )}
         </View>
       </View>
-      {isSharing && mode === 'foreground' && (
-        <Notice tone="neutral" text={isStay(booking.service) ? text.stayHint : text.limitedHint} />
-      )}
+      {isSharing &&
+        mode === 'foreground' &&
+        (isStay(booking.service) ? (
+          <Notice tone="neutral" text={text.stayHint} />
+        ) : (
+          <LimitedWalkNotice />
+        ))}
     </>
   );
 }
