@@ -5,16 +5,20 @@ import type { ActionInput } from '../../../domain/contract';
 import { reviewSchema } from '../../../domain/contract/bookings';
 import { getErrorCode } from '../../../domain/errors';
 import { reviewText } from '../../i18n/bookingFeedback';
+import { describeError } from '../../i18n/errors';
 import { callAction } from '../../services/actions';
 import { useToast } from '../useToast';
 import { useZodForm } from '../useZodForm';
 
-async function sendReview(input: ActionInput<'bookings.submitReview'>): Promise<void> {
+/** Returns the text that tells the user the outcome. */
+async function sendReview(input: ActionInput<'bookings.submitReview'>): Promise<string> {
   try {
     await callAction('bookings.submitReview', input);
+    return reviewText.sent;
   } catch (error) {
-    // After a double tap or a lost reply, the earlier call has stored the review.
-    if (getErrorCode(error) !== 'alreadyReviewed') throw error;
+    // After a double tap or a lost reply, an earlier review is stored and the form is finished.
+    if (getErrorCode(error) === 'alreadyReviewed') return describeError(error);
+    throw error;
   }
 }
 
@@ -27,8 +31,8 @@ export function useReviewForm(bookingId: string) {
 
   const submission = useMutation({
     mutationFn: sendReview,
-    onSuccess() {
-      showToast({ text: reviewText.sent });
+    onSuccess(text) {
+      showToast({ text });
       void queryClient.invalidateQueries({ queryKey: ['caregivers.getPublicProfile'] });
       void queryClient.invalidateQueries({ queryKey: ['caregivers.listReviews'] });
     },

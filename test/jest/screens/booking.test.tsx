@@ -173,12 +173,12 @@ test('ReviewPrompt sends a review in two taps', async () => {
   expect(submitReview).toHaveBeenCalledWith({ bookingId: booking.id, stars: 4, comment: '' });
 });
 
-test('ReviewPrompt thanks the user when an earlier call has stored the review', async () => {
+test('ReviewPrompt says so when an earlier call has stored a review', async () => {
   backend.actions['bookings.submitReview'] = () => Promise.reject(new AppError('alreadyReviewed'));
   await renderInApp(<ReviewPrompt booking={buildBooking({ status: 'completed' })} />);
 
   await pressControl('4 estrellas');
   await pressControl('Enviar reseña');
 
-  expect(await screen.findByText('Gracias por tu reseña.')).toBeOnTheScreen();
+  expect(await screen.findByText('Ya dejaste tu reseña de esta reserva.')).toBeOnTheScreen();
 });
