@@ -37,3 +37,8 @@ export function AppText({
     />
   );
 }
+
+/** Shrinks a single word or amount to fit, because wrapping would split it. Other text wraps. */
+export function getWordFitProps(text: string): TextProps {
+  return text.includes(' ') ? {} : { numberOfLines: 1, adjustsFontSizeToFit: true };
+}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { ColorToken } from '../../theme/theme';
-import { AppText } from './AppText';
+import { AppText, getWordFitProps } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
@@ -44,8 +44,6 @@ export function Button({
   const appearance = APPEARANCES[disabledReason ? 'disabled' : variant];
   const sizeClasses =
     size === 'large' ? 'min-h-[52px] rounded-2xl px-4' : 'min-h-11 rounded-xl px-3';
-  // Wrapping would split a single word, so it shrinks instead.
-  const isSingleWord = !label.includes(' ');
 
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -61,8 +59,7 @@ export function Button({
         <AppText
           variant={size === 'large' ? 'heading' : 'smallStrong'}
           color={appearance.color}
-          numberOfLines={isSingleWord ? 1 : undefined}
-          adjustsFontSizeToFit={isSingleWord}
+          {...getWordFitProps(label)}
           className="shrink text-center"
         >
           {label}

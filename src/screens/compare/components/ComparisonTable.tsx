@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/ui/AppText';
+import { AppText, getWordFitProps } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { compareText } from '../../../i18n/compare';
 import type { ComparisonCell, ComparisonRow } from './comparisonRows';
@@ -9,8 +9,6 @@ const MAX_DETAIL_LINES = 7;
 
 function Cell({ rowLabel, cell }: { rowLabel: string; cell: ComparisonCell }) {
   const { displayName, value, detail, isBest } = cell;
-  // An amount must shrink to fit, since a line break would fall between its digits.
-  const isSingleWord = !value.includes(' ');
   const description = [value, detail, isBest && compareText.best].filter(Boolean).join(', ');
   return (
     <View
@@ -22,8 +20,7 @@ function Cell({ rowLabel, cell }: { rowLabel: string; cell: ComparisonCell }) {
       <AppText
         variant="smallStrong"
         color={isBest ? 'brand' : 'primary'}
-        numberOfLines={isSingleWord ? 1 : undefined}
-        adjustsFontSizeToFit={isSingleWord}
+        {...getWordFitProps(value)}
         className="w-full text-center"
       >
         {value}
