@@ -54,8 +54,11 @@ async function main(): Promise<void> {
   }
 
   async function waitForExpoExit(): Promise<void> {
-    const { exitCode } = await expo.exited;
-    if (exitCode) throw new SetupError(`Expo exited with exitCode=${exitCode}.`);
+    const { failed, exitCode, signal } = await expo.exited;
+    // Ctrl-C reaches Expo too, and is no failure.
+    if (failed && signal !== 'SIGINT') {
+      throw new SetupError(`Expo exited with status=${signal ?? exitCode}.`);
+    }
   }
 
   try {
