@@ -28,7 +28,7 @@ export interface SearchCard {
   firstHoldExpiryAt: Instant;
 }
 
-/** Runs on every card of every search, so it copies only a card that has an expired hold. */
+/** Runs on thousands of cards per search, so it copies only a card that has an expired hold. */
 export function dropExpiredCardHolds(card: SearchCard, now: Instant): SearchCard {
   const { offer, firstHoldExpiryAt } = card;
   if (now < firstHoldExpiryAt) return card;
