@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { PermissionsAndroid } from 'react-native';
 
@@ -11,6 +11,7 @@ import { selectOutboxItems } from '../../../src/store/outbox/slice';
 import { backend, emitSnapshots } from '../backend';
 import { buildBooking, buildCareCard, TEST_CAREGIVER_USER } from '../builders';
 import * as Location from '../locationMock';
+import { pressButton } from '../press';
 import { renderInApp } from '../render';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -37,11 +38,6 @@ function renderService(overrides = {}) {
   backend.queries.bookings = [booking];
   backend.actions['tracking.addPoints'] = addPoints;
   return renderInApp(<ScreenWithSession bookingId={booking.id} />, { user: TEST_CAREGIVER_USER });
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => void fireEvent.press(button));
 }
 
 function waitForReportedMode(mode) {

@@ -14,6 +14,7 @@ import { draftUpdated } from '../../../src/store/booking/draft';
 import { buildCaregiverDocuments } from '../../support/caregiverDocuments';
 import { backend } from '../backend';
 import { buildBooking, TEST_CAREGIVER_USER, TEST_DOG } from '../builders';
+import { pressButton } from '../press';
 import { renderInApp } from '../render';
 
 const caregiver = toPublicCaregiver(buildCaregiverDocuments('approved'), toDay(Date.now()));
@@ -28,11 +29,6 @@ beforeEach(() => {
 async function renderWithDraft(element, schedule = buildBooking()) {
   const { store } = await renderInApp(element);
   await act(async () => store.dispatch(draftUpdated({ selection: toSelection(schedule) })));
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('BookingDraftSheet', () => {
